@@ -1,0 +1,7 @@
+/** Reports why a command or an entry point failed, without a stack trace. */
+export function exitWithError(error: unknown): never {
+  // A failed connection to a host with several addresses is an AggregateError with an empty message.
+  const cause: unknown = error instanceof AggregateError ? error.errors[0] : error;
+  console.error(cause instanceof Error ? cause.message : cause);
+  process.exit(1);
+}

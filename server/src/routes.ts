@@ -1,0 +1,7 @@
+import { healthRoutes } from './health/routes.js';
+import type { Route } from './http/route.js';
+
+export const routes: Route[] = [
+  // The order is the order of openapi.json.
+  ...healthRoutes,
+];
