@@ -5,6 +5,7 @@ import { databaseConfigSchema, loadConfig } from '../config.js';
 import { migrateDatabase } from '../db/migrate.js';
 import { exitWithError } from '../exit-with-error.js';
 import { parseInput } from '../http/validation.js';
+import { importNearbyCommand } from './import-nearby.js';
 import { runWithPool } from './run-with-pool.js';
 
 const parseEmail = (text: string) => parseInput(emailSchema, text);
@@ -36,5 +37,7 @@ program
     if (!(await runWithPool((pool) => deleteCurator(pool, email)))) throw new Error(`${email} is not a curator.`);
     console.log(`Removed curator ${email}.`);
   });
+
+program.addCommand(importNearbyCommand);
 
 await program.parseAsync().catch(exitWithError);
