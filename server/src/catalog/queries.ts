@@ -1,6 +1,8 @@
 import { getRegionName } from '../campgrounds/regions.js';
 import type { Queryable } from '../db/pool.js';
-import type { Campground, Trail } from './schemas.js';
+import { PHOTO_COLUMNS } from '../photos/queries.js';
+import { REVIEW_COLUMNS } from '../reviews/queries.js';
+import type { Campground, Tier, Trail } from './schemas.js';
 
 /** For `campgrounds AS campground`. Ratings are computed from reviews on every read, so they cannot drift. */
 export const CAMPGROUND_SUMMARY_COLUMNS = `
@@ -11,11 +13,33 @@ export const CAMPGROUND_SUMMARY_COLUMNS = `
   (SELECT count(*) FROM photos WHERE campground_id = campground.id) AS "photoCount",
   to_json(ARRAY(SELECT trail_id FROM campground_trails WHERE campground_id = campground.id ORDER BY 1)) AS "trailIds"`;
 
+export const CAMPGROUND_DETAIL_COLUMNS = `
+  hours, time_zone AS "timeZone", phone, website,
+  to_json(ARRAY(SELECT id FROM photos WHERE campground_id = campground.id ORDER BY position)) AS "photoIds",
+  to_json(ARRAY(
+    SELECT photo FROM (SELECT ${PHOTO_COLUMNS} FROM photos WHERE campground_id = campground.id ORDER BY position) AS photo
+  )) AS photos,
+  (
+    SELECT json_build_array(
+      count(*) FILTER (WHERE rating = 1), count(*) FILTER (WHERE rating = 2), count(*) FILTER (WHERE rating = 3),
+      count(*) FILTER (WHERE rating = 4), count(*) FILTER (WHERE rating = 5)
+    )
+    FROM reviews WHERE campground_id = campground.id
+  ) AS "ratingHistogram",
+  to_json(ARRAY(
+    SELECT review FROM (
+      SELECT ${REVIEW_COLUMNS} FROM reviews WHERE campground_id = campground.id
+      ORDER BY created_at DESC, id DESC LIMIT 3
+    ) AS review
+  )) AS "latestReviews"`;
+
 /** For `trails AS trail`. */
 export const TRAIL_SUMMARY_COLUMNS = `
   trail.id, name, length_miles AS "lengthMiles", surface, to_json(route_polylines) AS "routePolylines",
   to_json(ARRAY(SELECT connected_trail_id FROM trail_connections WHERE trail_id = trail.id ORDER BY 1))
     AS "connectedTrailIds"`;
+
+export const TRAIL_DETAIL_COLUMNS = 'description, phone, website';
 
 export function addRegionName<Row extends { region: string; country: string }>(row: Row): Row & { regionName: string } {
   return { ...row, regionName: getRegionName(row.region, row.country) };
@@ -36,6 +60,24 @@ export async function findTrailSummaries(db: Queryable, ids: string[]): Promise<
   const { rows } = await db.query<Trail>(
     `SELECT ${TRAIL_SUMMARY_COLUMNS} FROM trails AS trail WHERE id = ANY($1) ORDER BY array_position($1, id)`,
     [ids],
+  );
+  return rows;
+}
+
+export async function findChangedCampgrounds(db: Queryable, tier: Tier, sinceVersion: number): Promise<Campground[]> {
+  const { rows } = await db.query<Omit<Campground, 'regionName'>>(
+    `SELECT ${CAMPGROUND_SUMMARY_COLUMNS} ${tier === 'full' ? `, ${CAMPGROUND_DETAIL_COLUMNS}` : ''}
+     FROM campgrounds AS campground WHERE state = 'published' AND catalog_version > $1 ORDER BY lat, id`,
+    [sinceVersion],
+  );
+  return rows.map(addRegionName);
+}
+
+export async function findChangedTrails(db: Queryable, tier: Tier, sinceVersion: number): Promise<Trail[]> {
+  const { rows } = await db.query<Trail>(
+    `SELECT ${TRAIL_SUMMARY_COLUMNS} ${tier === 'full' ? `, ${TRAIL_DETAIL_COLUMNS}` : ''}
+     FROM trails AS trail WHERE catalog_version > $1 ORDER BY id`,
+    [sinceVersion],
   );
   return rows;
 }

@@ -64,3 +64,10 @@ export const coordinatesQuerySchema = z.object({
 function parseQueryNumber(value: unknown): unknown {
   return typeof value === 'string' && value.trim() !== '' ? Number(value) : value;
 }
+
+/** Text that may be omitted or null, both of which parse to an empty string. */
+export function createBlankableTextSchema(maxLength: number) {
+  return createTextSchema(maxLength)
+    .nullish()
+    .transform((text) => text ?? '');
+}

@@ -23,3 +23,9 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unkn
   for (const issue of result.error.issues) fieldErrors[issue.path.join('.') || 'body'] ??= issue.message;
   throw createValidationError(fieldErrors);
 }
+
+/** Parses to distinct ids in ascending order, the order in which queries return them. */
+export const idSetSchema = z
+  .array(idSchema)
+  .max(200)
+  .transform((ids) => [...new Set(ids)].sort());

@@ -2,7 +2,7 @@ import { HttpError } from '../http/errors.js';
 import type { ReceiptVerifier } from './receipt-verifier.js';
 
 export interface Purchaser {
-  role: 'purchaser';
+  role: 'traveller';
   purchaserId: string;
 }
 
@@ -11,7 +11,7 @@ export async function findPurchaser(verifier: ReceiptVerifier, receipt: string |
   if (!receipt) return null;
   try {
     const purchaserId = await verifier.verifyReceipt(receipt);
-    return purchaserId === null ? null : { role: 'purchaser', purchaserId };
+    return purchaserId === null ? null : { role: 'traveller', purchaserId };
   } catch {
     throw new HttpError(503, 'receipt_verifier_unavailable', 'Premium could not be confirmed right now. Try again.');
   }

@@ -1,3 +1,5 @@
+import type { Request } from 'express';
+import ipaddr from 'ipaddr.js';
 import type { Pool } from 'pg';
 import { HttpError } from '../http/errors.js';
 import { deleteExpiredCounters, incrementCounter } from './queries.js';
@@ -25,4 +27,11 @@ export async function enforceRateLimit(
   if (requestCount > rateLimits[limitName]) {
     throw new HttpError(429, 'rate_limited', `Too many tries. Wait ${WINDOW_MINUTES} minutes and try again.`);
   }
+}
+
+/** Returns the client's IPv4 address, or its IPv6 /64, since one subscriber controls all of a /64. */
+export function getClientNetwork({ ip = '' }: Request): string {
+  if (!ipaddr.isValid(ip)) return 'unknown';
+  const address = ipaddr.process(ip);
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }

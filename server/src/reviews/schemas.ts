@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createBlankableTextSchema } from '../http/field-schemas.js';
 import { createTextSchema, idSchema } from '../http/validation.js';
 
 export const reviewSchema = z
@@ -17,9 +18,7 @@ export type Review = z.output<typeof reviewSchema>;
 export const reviewInputSchema = z
   .object({
     rating: z.int('Choose a rating from 1 to 5 stars.').min(1).max(5),
-    text: createTextSchema(1000)
-      .nullish()
-      .transform((text) => text ?? ''),
+    text: createBlankableTextSchema(1000),
     author: createTextSchema(60).min(1, 'Enter a name to show with your review.'),
   })
   .meta({ id: 'ReviewInput' });
@@ -50,3 +49,5 @@ export const reviewPageQuerySchema = z.object({
 export const reviewPageSchema = z
   .object({ reviews: z.array(reviewSchema), nextCursor: z.string().nullable() })
   .meta({ id: 'ReviewPage' });
+
+export const ownReviewSchema = z.object({ review: z.union([reviewSchema, z.null()]) });

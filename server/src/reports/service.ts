@@ -1,0 +1,25 @@
+import type { Pool } from 'pg';
+import { assertCampgroundVisible } from '../campgrounds/reading.js';
+import { runCatalogWrite } from '../catalog/versions.js';
+import { createNotFoundError } from '../http/errors.js';
+import { createPageInfo } from '../http/paging.js';
+import { findReview } from '../reviews/queries.js';
+import { countReportsByStatus, findReportPage, insertReport } from './queries.js';
+import type { ReportInput, ReportListQuery } from './schemas.js';
+
+export function createReport(pool: Pool, report: ReportInput): Promise<void> {
+  // The catalog lock keeps the campground and the review from being deleted between the check and the insert.
+  return runCatalogWrite(pool, async (client) => {
+    await assertCampgroundVisible(client, report.campgroundId, 'traveller');
+    if (report.reviewId && (await findReview(client, report.reviewId))?.campgroundId !== report.campgroundId) {
+      throw createNotFoundError('review');
+    }
+    await insertReport(client, report);
+  });
+}
+
+export async function listReports(pool: Pool, query: ReportListQuery) {
+  const reports = await findReportPage(pool, query);
+  const counts = await countReportsByStatus(pool);
+  return { reports, openCount: counts.open, ...createPageInfo(query, counts[query.status]) };
+}
