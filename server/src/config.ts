@@ -14,6 +14,8 @@ export const serverConfigSchema = databaseConfigSchema.extend({
   HOST: z.string().min(1).default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  /** A PMTiles archive that replaces the bundled basemap. */
+  BASEMAP_PATH: z.string().min(1).optional(),
   /** The number of reverse proxies in front of the server. */
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
 });

@@ -1,6 +1,7 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Mailer } from './auth/mailer.js';
+import type { MapData } from './map/map-data.js';
 import type { RateLimits } from './rate-limits/service.js';
 import type { ReceiptVerifier } from './premium/receipt-verifier.js';
 
@@ -10,6 +11,7 @@ export interface Dependencies {
   logger: Logger;
   mailer: Mailer;
   receiptVerifier: ReceiptVerifier;
+  mapData: MapData;
   rateLimits: RateLimits;
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
   trustedProxyCount: number;

@@ -5,6 +5,7 @@ import { createPool } from './db/pool.js';
 import { exitWithError } from './exit-with-error.js';
 import { listenUntilSignal } from './http/listen.js';
 import { createLogger } from './logger.js';
+import { openMapData } from './map/map-data.js';
 import { rejectingReceiptVerifier } from './premium/receipt-verifier.js';
 import { DEFAULT_RATE_LIMITS } from './rate-limits/service.js';
 
@@ -17,6 +18,7 @@ async function startServer() {
     logger,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     receiptVerifier: rejectingReceiptVerifier,
+    mapData: await openMapData(config.BASEMAP_PATH),
     rateLimits: DEFAULT_RATE_LIMITS,
     trustedProxyCount: config.TRUST_PROXY,
   });

@@ -3,6 +3,7 @@ import { campgroundRoutes } from './campgrounds/routes.js';
 import { catalogRoutes } from './catalog/routes.js';
 import { healthRoutes } from './health/routes.js';
 import type { Route } from './http/route.js';
+import { mapRoutes } from './map/routes.js';
 import { nearbyRoutes } from './nearby/routes.js';
 import { photoRoutes } from './photos/routes.js';
 import { reportRoutes } from './reports/routes.js';
@@ -20,4 +21,5 @@ export const routes: Route[] = [
   ...campgroundRoutes,
   ...trailRoutes,
   ...nearbyRoutes,
+  ...mapRoutes,
 ];

@@ -9,6 +9,7 @@ import { createSession } from '../../src/auth/sessions.js';
 import { createApp } from '../../src/create-app.js';
 import { createPool } from '../../src/db/pool.js';
 import { createLogger } from '../../src/logger.js';
+import { openMapData } from '../../src/map/map-data.js';
 import { createClient } from './client.js';
 import { createMigratedDatabase } from './database.js';
 
@@ -29,6 +30,7 @@ export async function startTestServer({ keepsData = false, databaseUrl = undefin
     logger,
     mailer: createSmtpMailer(smtpSink.url, 'no-reply@example.com'),
     receiptVerifier: devReceiptVerifier,
+    mapData: await openMapData(),
     rateLimits: DEV_RATE_LIMITS,
     trustedProxyCount: 0,
     ...overrides,
