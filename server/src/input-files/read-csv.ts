@@ -109,6 +109,7 @@ function buildRow<Field extends string>({ line, cells }: CsvRecord, header: CsvH
 }
 
 function normalizeCell(cell = ''): string {
-  const text = normalizeText(cell);
+  // With relax_quotes, a quoted value keeps its quotes when a space follows it.
+  const text = normalizeText(cell.replace(/^"(.*)" +$/, '$1'));
   return MISSING_VALUE.test(text) ? '' : text;
 }
