@@ -16,7 +16,7 @@ export function normalizePhone(text: string): string | undefined {
 
 /** Adds https:// when `text` has no scheme. Returns undefined unless the result is an HTTP URL without credentials. */
 export function normalizeWebsite(text: string): string | undefined {
-  const url = text.includes('://') ? text.replace(/^https?/i, (scheme) => scheme.toLowerCase()) : `https://${text}`;
+  const url = /^\w+:\/\//.test(text) ? text.replace(/^https?/i, (scheme) => scheme.toLowerCase()) : `https://${text}`;
   const isValid = validator.isURL(url, { protocols: ['http', 'https'], require_protocol: true, disallow_auth: true });
   return isValid ? url : undefined;
 }
@@ -39,8 +39,8 @@ export function createNormalizedSchema(
     .transform((text, context) => {
       if (!text) return null;
       const normalized = normalize(text);
-      if (normalized === undefined) context.addIssue({ code: 'custom', message });
-      return normalized ?? z.NEVER;
+      if (normalized === undefined) context.addIssue({ code: 'custom', message, continue: true });
+      return normalized ?? null;
     });
 }
 

@@ -18,7 +18,7 @@ export interface UploadedFile {
 export async function readUpload(request: Request, response: Response, limit: UploadLimit): Promise<UploadedFile> {
   const limits = { fileSize: limit.maxMegabytes * BYTES_PER_MEGABYTE, files: 1, fields: 10 };
   try {
-    await promisify(multer({ limits }).single('file'))(request, response);
+    await promisify(multer({ limits, defParamCharset: 'utf8' }).single('file'))(request, response);
   } catch (error) {
     if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE') {
       const message = `The file is larger than ${limit.maxMegabytes} MB.`;
