@@ -8,6 +8,7 @@ import { createPool } from '../src/db/pool.js';
 import { exitWithError } from '../src/exit-with-error.js';
 import { listenUntilSignal } from '../src/http/listen.js';
 import { createLogger } from '../src/logger.js';
+import { openMapData } from '../src/map/map-data.js';
 import { createDevApp } from './create-dev-app.js';
 import { prepareDevDatabase } from './prepare-database.js';
 import { DEV_RATE_LIMITS } from './rate-limits.js';
@@ -30,6 +31,7 @@ async function startDevServer() {
     logger,
     mailer: createSmtpMailer(smtpSink.url, 'Rackless <no-reply@example.com>'),
     receiptVerifier: devReceiptVerifier,
+    mapData: await openMapData(config.BASEMAP_PATH),
     rateLimits: DEV_RATE_LIMITS,
     trustedProxyCount: config.TRUST_PROXY,
   });

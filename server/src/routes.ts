@@ -3,11 +3,13 @@ import { campgroundRoutes } from './campgrounds/routes.js';
 import { catalogRoutes } from './catalog/routes.js';
 import { healthRoutes } from './health/routes.js';
 import type { Route } from './http/route.js';
+import { importRoutes } from './imports/routes.js';
 import { mapRoutes } from './map/routes.js';
 import { nearbyRoutes } from './nearby/routes.js';
 import { photoRoutes } from './photos/routes.js';
 import { reportRoutes } from './reports/routes.js';
 import { reviewRoutes } from './reviews/routes.js';
+import { trailRouteRoutes } from './trail-routes/routes.js';
 import { trailRoutes } from './trails/routes.js';
 
 export const routes: Route[] = [
@@ -20,6 +22,8 @@ export const routes: Route[] = [
   ...reportRoutes,
   ...campgroundRoutes,
   ...trailRoutes,
+  ...trailRouteRoutes,
+  ...importRoutes,
   ...nearbyRoutes,
   ...mapRoutes,
 ];
