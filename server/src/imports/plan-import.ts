@@ -3,6 +3,7 @@ import { InputFileError } from '../input-files/input-file-error.js';
 import { quoteValue } from '../input-files/parse-values.js';
 import { readCsv } from '../input-files/read-csv.js';
 import { CAMPGROUND_COLUMNS } from './columns.js';
+import { completeLocations, type Draft } from './complete-locations.js';
 import { DuplicateIndex, type NamedPoint } from './duplicate-index.js';
 import { createNameKey } from './name-key.js';
 import { parseRow, type ParsedCampground, type TrailIdsByName } from './parse-row.js';
@@ -14,7 +15,7 @@ const MAX_ROW_COUNT = 20_000;
 export interface ImportPlan {
   ignoredColumns: string[];
   rows: ImportRow[];
-  newCampgrounds: ParsedCampground[];
+  drafts: Draft[];
 }
 
 /** Classifies every row of `file` as new, duplicate or invalid. Writes nothing. */
@@ -35,9 +36,13 @@ export async function planImport(db: Queryable, file: Buffer): Promise<ImportPla
 
     duplicateIndex.addEntry({ ...campground, cause: `Same campground as line ${line}.` });
     newCampgrounds.push(campground);
-    return { ...row, status: 'new', cause: null, warnings: campground.warnings };
+    return { ...row, status: 'new', cause: null };
   });
-  return { ignoredColumns, rows, newCampgrounds };
+
+  const drafts = await completeLocations(db, newCampgrounds);
+  const newRows = rows.filter((row) => row.status === 'new');
+  for (const [index, row] of newRows.entries()) row.warnings = drafts[index]?.warnings ?? [];
+  return { ignoredColumns, rows, drafts };
 }
 
 async function readCampgroundRows(file: Buffer) {

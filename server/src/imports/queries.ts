@@ -1,7 +1,7 @@
 import { INITIAL_REVISION } from '../catalog/revisions.js';
 import { queryRow, type Queryable } from '../db/pool.js';
+import type { Draft } from './complete-locations.js';
 import type { NamedPoint } from './duplicate-index.js';
-import type { ParsedCampground } from './parse-row.js';
 import type { CampgroundImport } from './schemas.js';
 
 const UNTOUCHED_DRAFTS_SQL = `
@@ -11,14 +11,6 @@ const UNTOUCHED_DRAFTS_SQL = `
     AND revision = ${INITIAL_REVISION}
     AND NOT EXISTS (SELECT FROM photos WHERE photos.campground_id = campgrounds.id)
     AND NOT EXISTS (SELECT FROM reviews WHERE reviews.campground_id = campgrounds.id)`;
-
-export interface Draft extends ParsedCampground {
-  id: string;
-  town: string;
-  region: string;
-  country: string;
-  timeZone: string | null;
-}
 
 export async function findTrailNames(db: Queryable): Promise<{ id: string; name: string }[]> {
   return (await db.query<{ id: string; name: string }>('SELECT id, name FROM trails')).rows;
@@ -43,9 +35,9 @@ export async function insertImport(db: Queryable, fileName: string, drafts: Draf
     [fileName, drafts.length],
   );
   await db.query(
-    `WITH drafts AS (
-       SELECT * FROM json_to_recordset($1) AS draft (
-         id uuid, name text, lat float8, lon float8, town text, region text, country text, hookup text,
+    `WITH drafts AS MATERIALIZED (
+       SELECT gen_random_uuid() AS id, * FROM json_to_recordset($1) AS draft (
+         name text, lat float8, lon float8, town text, region text, country text, hookup text,
          "accessibleRestroom" boolean, "timeZone" text, phone text, website text, "rideAccessNote" text,
          "hookupNote" text, "trailIds" uuid[]
        )

@@ -1,7 +1,8 @@
 import type { Queryable } from '../db/pool.js';
 import type { NearbyPlace, NearbyPlaceInput, NearbyQuery } from './schemas.js';
 
-const EARTH_RADIUS_KM = 6371.0088;
+/** Rounded down, so that the bounding box contains the whole circle. */
+const KM_PER_DEGREE = 111;
 
 export async function findNearbyPlaces(
   db: Queryable,
@@ -9,18 +10,13 @@ export async function findNearbyPlaces(
   radiusKm: number,
   limit: number,
 ): Promise<NearbyPlace[]> {
-  const latDelta = (radiusKm / EARTH_RADIUS_KM) * (180 / Math.PI);
-  const poleward = Math.min(Math.abs(lat) + latDelta, 90);
-  const lonDelta = Math.min(latDelta / Math.cos((poleward * Math.PI) / 180), 180);
+  const latDelta = radiusKm / KM_PER_DEGREE;
+  const maxAbsoluteLat = Math.min(Math.abs(lat) + latDelta, 90);
+  const lonDelta = Math.min(latDelta / Math.cos((maxAbsoluteLat * Math.PI) / 180), 180);
   const { rows } = await db.query<NearbyPlace>(
     // The second longitude condition matches across the antimeridian.
     `SELECT name, category, lat, lon, rating, round(distance_km * 1000) / 1000 AS "distanceKm"
-     FROM nearby_places,
-       LATERAL (
-         SELECT 2 * ${EARTH_RADIUS_KM} * asin(sqrt(
-           sin(radians(lat - $2) / 2) ^ 2 + cos(radians(lat)) * cos(radians($2)) * sin(radians(lon - $3) / 2) ^ 2
-         )) AS distance_km
-       ) AS haversine
+     FROM nearby_places, calculate_distance_km($2, $3, lat, lon) AS distance_km
      WHERE category = $1
        AND lat BETWEEN $2::float8 - $4 AND $2::float8 + $4
        AND (abs(lon - $3) <= $5 OR abs(lon - $3) >= 360 - $5)
