@@ -27,5 +27,6 @@ export function createClient(baseUrl, headers = {}) {
     post: createMethod('post'),
     put: createMethod('put'),
     delete: createMethod('delete'),
+    options: createMethod('options'),
   };
 }

@@ -22,7 +22,7 @@ const CLEAR_TABLES_SQL = `
  */
 export async function startTestServer({ keepsData = false, databaseUrl = undefined, ...overrides } = {}) {
   databaseUrl ??= await createMigratedDatabase();
-  const logger = createLogger('error');
+  const logger = overrides.logger ?? createLogger('error');
   const pool = createPool(databaseUrl, logger);
   const smtpSink = await startSmtpSink();
   const httpServer = createApp({
