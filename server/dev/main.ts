@@ -6,13 +6,15 @@ import { loadConfig, serverConfigSchema } from '../src/config.js';
 import { createApp } from '../src/create-app.js';
 import { createPool } from '../src/db/pool.js';
 import { exitWithError } from '../src/exit-with-error.js';
+import { loadGazetteer } from '../src/geocode/load-gazetteer.js';
 import { listenUntilSignal } from '../src/http/listen.js';
 import { createLogger } from '../src/logger.js';
 import { openMapData } from '../src/map/map-data.js';
 import { createDevApp } from './create-dev-app.js';
-import { prepareDevDatabase } from './prepare-database.js';
+import { isCatalogEmpty, prepareDevDatabase } from './prepare-database.js';
 import { DEV_RATE_LIMITS } from './rate-limits.js';
 import { devReceiptVerifier } from './receipt-verifier.js';
+import { seedSampleCatalog } from './sample/seed-sample-catalog.js';
 import { startSmtpSink } from './smtp-sink.js';
 
 const TEST_LOGIN = 'curator@example.com';
@@ -24,6 +26,9 @@ async function startDevServer() {
   await prepareDevDatabase(config.DATABASE_URL);
   const pool = createPool(config.DATABASE_URL, logger);
   await insertCurator(pool, TEST_LOGIN);
+  const shouldSeed = config.SEED_SAMPLE_DATA && (await isCatalogEmpty(pool));
+  if (shouldSeed) console.log('Seeding the sample catalog…');
+  await Promise.all([loadGazetteer(pool), shouldSeed && seedSampleCatalog(pool)]);
 
   const smtpSink = await startSmtpSink((mail) => console.log(`Mail to ${mail.to}: ${mail.text}`));
   const api = createApp({

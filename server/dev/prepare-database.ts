@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { migrateDatabase } from '../src/db/migrate.js';
+import { queryRow, type Queryable } from '../src/db/pool.js';
 import { createDatabase, getDatabaseName, runStatement } from './databases.js';
 
 const MARKER_TABLE = 'dev_database_marker';
@@ -42,4 +43,9 @@ export async function prepareDevDatabase(databaseUrl: string): Promise<void> {
   }
   await runStatement(databaseUrl, `CREATE TABLE IF NOT EXISTS ${MARKER_TABLE} ()`);
   await migrateDatabase(databaseUrl);
+}
+
+export async function isCatalogEmpty(db: Queryable): Promise<boolean> {
+  const sql = 'SELECT NOT EXISTS (SELECT FROM campgrounds) AND NOT EXISTS (SELECT FROM trails) AS "isEmpty"';
+  return (await queryRow<{ isEmpty: boolean }>(db, sql)).isEmpty;
 }

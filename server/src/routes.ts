@@ -1,6 +1,7 @@
 import { authRoutes } from './auth/routes.js';
 import { campgroundRoutes } from './campgrounds/routes.js';
 import { catalogRoutes } from './catalog/routes.js';
+import { geocodeRoutes } from './geocode/routes.js';
 import { healthRoutes } from './health/routes.js';
 import type { Route } from './http/route.js';
 import { importRoutes } from './imports/routes.js';
@@ -9,6 +10,7 @@ import { nearbyRoutes } from './nearby/routes.js';
 import { photoRoutes } from './photos/routes.js';
 import { reportRoutes } from './reports/routes.js';
 import { reviewRoutes } from './reviews/routes.js';
+import { searchRoutes } from './search/routes.js';
 import { trailRouteRoutes } from './trail-routes/routes.js';
 import { trailRoutes } from './trails/routes.js';
 
@@ -17,6 +19,8 @@ export const routes: Route[] = [
   ...healthRoutes,
   ...authRoutes,
   ...catalogRoutes,
+  ...searchRoutes,
+  ...geocodeRoutes,
   ...reviewRoutes,
   ...photoRoutes,
   ...reportRoutes,

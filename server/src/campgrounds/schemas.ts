@@ -17,7 +17,9 @@ import { createTextSchema, idSchema, idSetSchema } from '../http/validation.js';
 import { normalizeTimeZone } from './location.js';
 import { openingHoursInputSchema } from './opening-hours.js';
 
-const campgroundStateSchema = z.enum(['draft', 'verified', 'published', 'unpublished']).meta({ id: 'CampgroundState' });
+export const campgroundStateSchema = z
+  .enum(['draft', 'verified', 'published', 'unpublished'])
+  .meta({ id: 'CampgroundState' });
 export type CampgroundState = z.output<typeof campgroundStateSchema>;
 
 const campgroundActionSchema = z.enum(['verify', 'publish', 'unpublish', 'delete']).meta({ id: 'CampgroundAction' });

@@ -4,6 +4,7 @@ import { emailSchema } from '../auth/schemas.js';
 import { databaseConfigSchema, loadConfig } from '../config.js';
 import { migrateDatabase } from '../db/migrate.js';
 import { exitWithError } from '../exit-with-error.js';
+import { loadGazetteer } from '../geocode/load-gazetteer.js';
 import { parseInput } from '../http/validation.js';
 import { importNearbyCommand } from './import-nearby.js';
 import { runWithPool } from './run-with-pool.js';
@@ -14,10 +15,11 @@ program.name('npm run cli --').description('Operator commands. Each one reads DA
 
 program
   .command('migrate')
-  .description('apply pending migrations')
+  .description('apply pending migrations and load the bundled gazetteer')
   .action(async () => {
     const migrationNames = await migrateDatabase(loadConfig(databaseConfigSchema).DATABASE_URL);
     console.log(migrationNames.length > 0 ? `Applied ${migrationNames.join(', ')}.` : 'No pending migrations.');
+    if (await runWithPool(loadGazetteer)) console.log('Loaded the gazetteer.');
   });
 
 program

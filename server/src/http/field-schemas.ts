@@ -60,9 +60,12 @@ export const coordinatesQuerySchema = z.object({
   lon: z.preprocess(parseQueryNumber, longitudeSchema),
 });
 
-/** Unlike `z.coerce.number()`, does not read a blank value as 0. */
+/**
+ * Unlike `z.coerce.number()`, does not read a blank value as 0. Rounds to about a centimeter, because PostgreSQL raises
+ * an underflow error when it computes a distance from a value such as 1e-200.
+ */
 function parseQueryNumber(value: unknown): unknown {
-  return typeof value === 'string' && value.trim() !== '' ? Number(value) : value;
+  return typeof value === 'string' && value.trim() !== '' ? Number(Number(value).toFixed(7)) : value;
 }
 
 /** Text that may be omitted or null, both of which parse to an empty string. */

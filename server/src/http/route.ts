@@ -66,7 +66,7 @@ export function defineRoute<Declaration extends RouteDeclaration>(
       caller,
       params: params && parseInput(params, request.params),
       query: query && parseInput(query, request.query),
-      body: body && parseInput(body, request.body ?? {}),
+      body: body && parseInput(body, request.body),
       file,
       request,
       response,
