@@ -30,7 +30,8 @@ function locateCampground({ lat, lon }: Point, trail: SampleTrail, trails: Sampl
 }
 
 /** Spreads campgrounds along `trail`, more of them on a longer one. */
-function selectLocations(trail: SampleTrail, random: Random): Point[] {
+function selectLocations(trail: SampleTrail): Point[] {
+  const random = createRandom(`locations:${trail.name}`);
   const campgroundCount = Math.max(2, Math.round(0.64 * Math.sqrt(trail.lengthMiles)));
   return Array.from({ length: campgroundCount }, (_, index) =>
     findPointAlong(trail.route, (index + random.nextNumber(0.2, 0.8)) / campgroundCount),
@@ -62,33 +63,44 @@ function buildFeaturedCampground(trails: SampleTrail[]) {
   };
 }
 
+interface CampgroundPlan {
+  site: ReturnType<typeof locateCampground>;
+  trail: SampleTrail;
+  state: (typeof NON_PUBLISHED_STATES)[number] | 'published';
+  generateName: ReturnType<typeof createNameGenerator>;
+}
+
+export function buildCampground({ site, trail, state, generateName }: CampgroundPlan, random: Random) {
+  const hookup = random.pickItem(HOOKUPS);
+  const name = generateName(trail.scenery, hookup, random);
+  const wasEverPublished = state === 'published' || state === 'unpublished';
+  return {
+    ...site,
+    id: random.nextUuid(),
+    name,
+    state,
+    hookup,
+    accessibleRestroom: random.nextBoolean(hookup === 'none' ? 0.25 : 0.6),
+    hours: buildHours(site.lat, random),
+    phone: random.nextBoolean(0.9) ? buildPhone(trail.areaCode, random) : null,
+    website: random.nextBoolean(0.85) ? buildWebsite(name) : null,
+    rideAccessNote: random.nextBoolean(0.93) ? buildRideAccessNote(random) : null,
+    hookupNote: random.nextBoolean(0.85) ? buildHookupNote(hookup, random) : null,
+    verifiedAgeDays: state === 'draft' ? null : random.nextNumber(5, 420),
+    photos: selectPhotos(trail.scenery, random.nextBoolean(0.1) ? 0 : random.nextInteger(1, 5), random),
+    reviews: buildReviews(wasEverPublished ? buildRatings(random) : [], random),
+  };
+}
+
 export function buildCampgrounds(trails: SampleTrail[]) {
   const generateName = createNameGenerator();
-  const locations = trails.flatMap((trail) =>
-    selectLocations(trail, createRandom(`locations:${trail.name}`)).map((point) => ({ trail, point })),
-  );
-  const campgrounds = locations.map(({ trail, point }, index) => {
-    const random = createRandom(`campground:${index}`);
-    const hookup = random.pickItem(HOOKUPS);
-    const { stem, name } = generateName(trail.scenery, hookup, random);
-    const nonPublishedState = NON_PUBLISHED_STATES[STATE_CYCLE_LENGTH - 1 - (index % STATE_CYCLE_LENGTH)];
-    const wasEverPublished = nonPublishedState === undefined || nonPublishedState === 'unpublished';
-    return {
-      ...locateCampground(point, trail, trails),
-      id: random.nextUuid(),
-      name,
-      state: nonPublishedState ?? 'published',
-      hookup,
-      accessibleRestroom: random.nextBoolean(hookup === 'none' ? 0.25 : 0.6),
-      hours: buildHours(point.lat, random),
-      phone: random.nextBoolean(0.9) ? buildPhone(trail.areaCode, random) : null,
-      website: random.nextBoolean(0.85) ? buildWebsite(stem) : null,
-      rideAccessNote: random.nextBoolean(0.93) ? buildRideAccessNote(random) : null,
-      hookupNote: random.nextBoolean(0.85) ? buildHookupNote(hookup, random) : null,
-      verifiedAgeDays: nonPublishedState === 'draft' ? null : random.nextInteger(5, 420),
-      photos: selectPhotos(trail.scenery, random.nextBoolean(0.1) ? 0 : random.nextInteger(1, 5), random),
-      reviews: buildReviews(wasEverPublished ? buildRatings(random) : [], random),
-    };
-  });
+  const campgrounds = trails
+    .flatMap((trail) =>
+      selectLocations(trail).map((point) => ({ trail, site: locateCampground(point, trail, trails) })),
+    )
+    .map(({ trail, site }, index) => {
+      const state = NON_PUBLISHED_STATES[STATE_CYCLE_LENGTH - 1 - (index % STATE_CYCLE_LENGTH)] ?? 'published';
+      return buildCampground({ site, trail, state, generateName }, createRandom(`campground:${index}`));
+    });
   return [buildFeaturedCampground(trails), ...campgrounds];
 }

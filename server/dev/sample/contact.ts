@@ -6,9 +6,6 @@ export function buildPhone(areaCode: string, random: Random): string {
 }
 
 export function buildWebsite(name: string): string {
-  const subdomain = name
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[^a-z0-9]/g, '');
-  return `https://${subdomain}.example.com`;
+  const firstWords = name.normalize('NFD').toLowerCase().split(' ').slice(0, 2).join('');
+  return `https://${firstWords.replace(/[^a-z0-9]/g, '')}.example.com`;
 }

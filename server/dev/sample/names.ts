@@ -49,6 +49,6 @@ export function createNameGenerator() {
     let stem = buildNameStem(scenery, random);
     while (usedStems.has(stem)) stem = buildNameStem(scenery, random);
     usedStems.add(stem);
-    return { stem, name: `${stem} ${random.pickItem(SUFFIXES[hookup])}` };
+    return `${stem} ${random.pickItem(SUFFIXES[hookup])}`;
   };
 }

@@ -32,7 +32,7 @@ export async function insertCampgrounds(db: Queryable, campgrounds: SampleCampgr
        SELECT * FROM json_to_recordset($1) AS campground(
          id uuid, name text, lat float8, lon float8, town text, region text, country text, hookup text,
          "accessibleRestroom" boolean, hours jsonb, "timeZone" text, phone text, website text, "rideAccessNote" text,
-         "hookupNote" text, state text, "verifiedAgeDays" integer, "trailIds" uuid[], reviews json)
+         "hookupNote" text, state text, "verifiedAgeDays" float8, "trailIds" uuid[], reviews json)
      ), inserted_campgrounds AS (
        INSERT INTO campgrounds (
          id, name, lat, lon, town, region, country, hookup, accessible_restroom, hours, time_zone, phone, website,

@@ -1,8 +1,8 @@
 import { alignWords, type Alignment } from './align-words.js';
 import type { ParsedQuery } from './parse-query.js';
-import { isGenericWord } from './vocabulary.js';
+import { isGenericWord, isMisspelledGenericWord } from './vocabulary.js';
 
-/** On the scale of the spelling costs in align-words.ts, where a typo costs more than any one of these. */
+/** On the scale of the spelling costs in align-words.ts, where a typo costs 7. */
 const COSTS = {
   exactRegion: 0.1,
   town: 0.2,
@@ -11,6 +11,8 @@ const COSTS = {
   absentGenericWord: 1,
   notAtStart: 2,
   townOnly: 4,
+  // Above two typos, or a name would rank higher for lacking the word than for having it.
+  absentMisspelledWord: 15,
 };
 const GENERIC_WORD_WEIGHT = 0.3;
 
@@ -60,7 +62,9 @@ function scoreWords(words: string[], { searchName, searchTown }: Searchable): Sc
     sum([...nameAlignments, ...townAlignments].map((alignment) => alignment.cost)) +
     calculatePositionCost(nameAlignments) +
     (townAlignments.length > 0 ? COSTS.town : 0) +
-    absentWords.length * COSTS.absentGenericWord;
+    sum(
+      absentWords.map((word) => (isMisspelledGenericWord(word) ? COSTS.absentMisspelledWord : COSTS.absentGenericWord)),
+    );
   return { cost, coverage: calculateCoverage(nameWords, nameAlignments) };
 }
 

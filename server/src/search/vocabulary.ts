@@ -28,8 +28,14 @@ export function listSynonyms(word: string): string[] {
   return synonymsByWord.get(word) ?? [];
 }
 
-/** Also true for a misspelled or unfinished "campground", the one generic word that is long enough to recognize so. */
+const isSpelledGenericWord = (word: string) =>
+  GENERIC_WORDS.has(word) || (word.startsWith('camp') && 'campground'.startsWith(word));
+
+/** "Campground" is the only generic word that is long enough to be recognized with a typo. */
+export function isMisspelledGenericWord(word: string): boolean {
+  return !isSpelledGenericWord(word) && countTypos(word, 'campground') !== undefined;
+}
+
 export function isGenericWord(word: string): boolean {
-  if (GENERIC_WORDS.has(word)) return true;
-  return word.length > 4 && ('campground'.startsWith(word) || countTypos(word, 'campground') !== undefined);
+  return isSpelledGenericWord(word) || isMisspelledGenericWord(word);
 }
