@@ -14,6 +14,7 @@ it.each([
   [{}, ['Tunnel View', 'Pine Hollow', 'Cedar Lake']],
   [{ state: 'draft' }, ['Cedar Lake']],
   [{ q: 'LAKE' }, ['Pine Hollow', 'Cedar Lake']],
+  [{ q: 'tunnél' }, ['Tunnel View']],
   [{ q: '%' }, []],
 ])('lists %j as %j, last edited first', async (query, expectedNames) => {
   expect(getNames(await listCampgrounds(query))).toEqual(expectedNames);

@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
+import { createLogger } from '../src/logger.js';
 import { createCampground, createReview, createTrail } from './support/factories.js';
 import { uploadPhoto } from './support/images.js';
 import { startTestServer } from './support/test-server.js';
 
-const { anonymous, curator, premium, pool } = await startTestServer();
+const { anonymous, curator, premium, pool } = await startTestServer({ logger: createLogger('silent') });
 
 const getCatalog = async (since = 0) => (await anonymous.get('/catalog').query({ since }).expect(200)).body;
 const getIds = (records) => records.map((record) => record.id);
@@ -28,6 +29,14 @@ describe('snapshot', () => {
     const { version } = await getCatalog();
 
     expect(await getCatalog(version + offset)).toMatchObject({ isSnapshot: true, campgrounds: [{}] });
+  });
+
+  it('is read again after a failed read of the same version', async () => {
+    await pool.query('ALTER TABLE photos RENAME TO unavailable_photos');
+    await anonymous.get('/catalog').expect(500);
+    await pool.query('ALTER TABLE unavailable_photos RENAME TO photos');
+
+    await anonymous.get('/catalog').expect(200);
   });
 
   it('is compressed', async () => {

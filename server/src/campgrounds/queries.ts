@@ -1,4 +1,9 @@
-import { addRegionName, CAMPGROUND_DETAIL_COLUMNS, CAMPGROUND_SUMMARY_COLUMNS } from '../catalog/queries.js';
+import {
+  addRegionName,
+  CAMPGROUND_DETAIL_COLUMNS,
+  CAMPGROUND_SUMMARY_COLUMNS,
+  RATINGS_JOIN,
+} from '../catalog/queries.js';
 import { queryRow, type Queryable } from '../db/pool.js';
 import type { CampgroundListQuery, CampgroundPage, CampgroundState, CuratorCampground } from './schemas.js';
 
@@ -30,12 +35,12 @@ export type CampgroundStatus = Pick<CuratorCampground, 'state' | 'verifiedAt'>;
 const CURATOR_COLUMNS = `${CAMPGROUND_SUMMARY_COLUMNS}, ${CAMPGROUND_DETAIL_COLUMNS},
   state, state <> 'draft' AS "rideAccessVerified", revision, updated_at AS "updatedAt"`;
 
-/** $1 is the search text. `strpos` gives % and _ no special meaning. */
-const SEARCH_CONDITION = 'strpos(lower(name), lower($1)) > 0 OR strpos(lower(town), lower($1)) > 0';
+/** $1 is the search text. Text that folds to nothing, such as "%", matches nothing. */
+const SEARCH_CONDITION = `$1 = '' OR strpos(search_name || ' ' || search_town, nullif(fold_search_text($1), '')) > 0`;
 
 export async function findCampground(db: Queryable, id: string): Promise<StoredCampground | undefined> {
   const { rows } = await db.query<StoredCampground>(
-    `SELECT ${CURATOR_COLUMNS} FROM campgrounds AS campground WHERE id = $1`,
+    `SELECT ${CURATOR_COLUMNS} FROM campgrounds AS campground ${RATINGS_JOIN} WHERE id = $1`,
     [id],
   );
   return rows.map(addRegionName)[0];
@@ -53,7 +58,7 @@ export async function findCampgroundPage(db: Queryable, query: CampgroundListQue
      FROM (
        SELECT * FROM campgrounds WHERE (${SEARCH_CONDITION}) AND ($2::text IS NULL OR state = $2)
        ORDER BY updated_at DESC, name, id OFFSET $3 LIMIT $4
-     ) AS campground
+     ) AS campground ${RATINGS_JOIN}
      ORDER BY updated_at DESC, name, id`,
     [query.q, query.state, query.offset, query.limit],
   );

@@ -4,12 +4,22 @@ import { PHOTO_COLUMNS } from '../photos/queries.js';
 import { REVIEW_COLUMNS } from '../reviews/queries.js';
 import type { Campground, Tier, Trail } from './schemas.js';
 
-/** For `campgrounds AS campground`. Ratings are computed from reviews on every read, so they cannot drift. */
+/** Ratings are computed from reviews on every read, so they cannot drift. */
+export const RATINGS_JOIN = `
+  CROSS JOIN LATERAL (
+    SELECT coalesce(round(avg(rating), 2), 0) AS average, count(*),
+      json_build_array(
+        count(*) FILTER (WHERE rating = 1), count(*) FILTER (WHERE rating = 2), count(*) FILTER (WHERE rating = 3),
+        count(*) FILTER (WHERE rating = 4), count(*) FILTER (WHERE rating = 5)
+      ) AS histogram
+    FROM reviews WHERE campground_id = campground.id
+  ) AS ratings`;
+
+/** For `campgrounds AS campground` followed by RATINGS_JOIN. */
 export const CAMPGROUND_SUMMARY_COLUMNS = `
   campground.id, name, lat, lon, town, region, country, hookup, accessible_restroom AS "accessibleRestroom",
   ride_access_note AS "rideAccessNote", hookup_note AS "hookupNote", verified_at AS "verifiedAt",
-  (SELECT coalesce(round(avg(rating), 2), 0) FROM reviews WHERE campground_id = campground.id) AS rating,
-  (SELECT count(*) FROM reviews WHERE campground_id = campground.id) AS "ratingCount",
+  ratings.average AS rating, ratings.count AS "ratingCount",
   (SELECT count(*) FROM photos WHERE campground_id = campground.id) AS "photoCount",
   to_json(ARRAY(SELECT trail_id FROM campground_trails WHERE campground_id = campground.id ORDER BY 1)) AS "trailIds"`;
 
@@ -19,13 +29,7 @@ export const CAMPGROUND_DETAIL_COLUMNS = `
   to_json(ARRAY(
     SELECT photo FROM (SELECT ${PHOTO_COLUMNS} FROM photos WHERE campground_id = campground.id ORDER BY position) AS photo
   )) AS photos,
-  (
-    SELECT json_build_array(
-      count(*) FILTER (WHERE rating = 1), count(*) FILTER (WHERE rating = 2), count(*) FILTER (WHERE rating = 3),
-      count(*) FILTER (WHERE rating = 4), count(*) FILTER (WHERE rating = 5)
-    )
-    FROM reviews WHERE campground_id = campground.id
-  ) AS "ratingHistogram",
+  ratings.histogram AS "ratingHistogram",
   to_json(ARRAY(
     SELECT review FROM (
       SELECT ${REVIEW_COLUMNS} FROM reviews WHERE campground_id = campground.id
@@ -48,7 +52,7 @@ export function addRegionName<Row extends { region: string; country: string }>(r
 /** Returns the published campgrounds among `ids`, in the order of `ids`, with summary fields only. */
 export async function findCampgroundSummaries(db: Queryable, ids: string[]): Promise<Campground[]> {
   const { rows } = await db.query<Omit<Campground, 'regionName'>>(
-    `SELECT ${CAMPGROUND_SUMMARY_COLUMNS} FROM campgrounds AS campground
+    `SELECT ${CAMPGROUND_SUMMARY_COLUMNS} FROM campgrounds AS campground ${RATINGS_JOIN}
      WHERE id = ANY($1) AND state = 'published' ORDER BY array_position($1, id)`,
     [ids],
   );
@@ -67,7 +71,8 @@ export async function findTrailSummaries(db: Queryable, ids: string[]): Promise<
 export async function findChangedCampgrounds(db: Queryable, tier: Tier, sinceVersion: number): Promise<Campground[]> {
   const { rows } = await db.query<Omit<Campground, 'regionName'>>(
     `SELECT ${CAMPGROUND_SUMMARY_COLUMNS} ${tier === 'full' ? `, ${CAMPGROUND_DETAIL_COLUMNS}` : ''}
-     FROM campgrounds AS campground WHERE state = 'published' AND catalog_version > $1 ORDER BY lat, id`,
+     FROM campgrounds AS campground ${RATINGS_JOIN}
+     WHERE state = 'published' AND catalog_version > $1 ORDER BY lat, id`,
     [sinceVersion],
   );
   return rows.map(addRegionName);

@@ -16,8 +16,9 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
     connectionTimeoutMillis: 5_000,
     statement_timeout: 30_000,
     idle_in_transaction_session_timeout: 60_000,
-    // Ends a query whose connection has gone silent, which statement_timeout cannot do.
-    query_timeout: 35_000,
+    // Detects a host that vanished without closing its connections, as in a failover.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     // JIT compilation takes longer than any of this server's queries.
     options: '-c jit=off',
     types,

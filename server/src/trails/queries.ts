@@ -22,7 +22,8 @@ export async function findTrailsByName(db: Queryable, searchText: string): Promi
          SELECT json_build_array(lon, lat) FROM campground_trails JOIN campgrounds ON campgrounds.id = campground_id
          WHERE trail_id = trail.id AND lat IS NOT NULL
        )) AS "campgroundPositions"
-     FROM trails AS trail WHERE strpos(lower(name), lower($1)) > 0 ORDER BY lower(name), id`,
+     FROM trails AS trail WHERE $1 = '' OR strpos(search_name, nullif(fold_search_text($1), '')) > 0
+     ORDER BY search_name, id`,
     [searchText],
   );
   return rows;

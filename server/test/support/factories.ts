@@ -1,3 +1,4 @@
+import { updateCampgroundVersion } from '../../src/campgrounds/queries.js';
 import { runCatalogWrite } from '../../src/catalog/versions.js';
 
 const convertToSnakeCase = (name) => name.replaceAll(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
@@ -44,6 +45,9 @@ export async function createCampground(pool, { trailIds = undefined, hours = [],
 export async function createReview(pool, campgroundId, overrides = {}) {
   const id = crypto.randomUUID();
   const review = { id, campgroundId, purchaserId: id, rating: 4, text: 'Quiet sites.', author: 'Pat', ...overrides };
-  await insertRow(pool, 'reviews', review);
+  await runCatalogWrite(pool, async (client, version) => {
+    await insertRow(client, 'reviews', review);
+    await updateCampgroundVersion(client, campgroundId, version);
+  });
   return review;
 }

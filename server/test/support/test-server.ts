@@ -14,7 +14,8 @@ import { createClient } from './client.js';
 import { createMigratedDatabase } from './database.js';
 
 const CLEAR_TABLES_SQL = `
-  DELETE FROM campgrounds; DELETE FROM trails; DELETE FROM catalog_tombstones; DELETE FROM rate_limit_counters;`;
+  DELETE FROM campgrounds; DELETE FROM trails; DELETE FROM catalog_tombstones; DELETE FROM rate_limit_counters;
+  INSERT INTO catalog_versions SELECT max(version) + 1 FROM catalog_versions;`;
 
 /**
  * Starts the API for one test file, on its own database. Await it at the top level of the file. Campgrounds, trails and
