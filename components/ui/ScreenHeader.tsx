@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { goBack } from '@/lib/navigation/goBack';
+import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/tokens';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface ScreenHeaderProps {
+  title: string;
+  action?: ReactNode;
+  onBack?: () => void;
+}
+
+/** The title bar of a pushed screen. */
+export function ScreenHeader({ title, action, onBack = goBack }: ScreenHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+      </View>
+      <Text role="heading" variant="headline" numberOfLines={1} style={styles.title}>
+        {title}
+      </Text>
+      <View style={[styles.side, styles.actionSide]}>
+        <View style={styles.action}>{action}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', flexDirection: 'row', minHeight: CONTROL_HEIGHT, paddingHorizontal: SPACING.xs },
+  side: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE + SPACING.xl },
+  actionSide: { alignItems: 'flex-end' },
+  action: { paddingLeft: SPACING.xs, paddingRight: SPACING.md },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,28 @@
+export interface ApiErrorBody {
+  code: string;
+  /** Written for the user. */
+  message: string;
+  fieldErrors?: Record<string, string>;
+}
+
+/** A failed API call. `status` is 0 when no response arrived, and `code` is then `network` or `timeout`. */
+export class ApiError extends Error {
+  readonly status: number;
+  readonly code: string;
+  readonly fieldErrors: Record<string, string>;
+
+  constructor(status: number, { code, message, fieldErrors = {} }: ApiErrorBody) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    this.fieldErrors = fieldErrors;
+  }
+}
+
+export const GENERIC_ERROR_MESSAGE = 'Something went wrong. Try again in a moment.';
+
+/** Returns the text to show the user for `error`. */
+export function getErrorMessage(error: unknown): string {
+  return error instanceof ApiError ? error.message : GENERIC_ERROR_MESSAGE;
+}
