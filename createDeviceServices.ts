@@ -1,0 +1,16 @@
+import { NativeMapView } from '@/components/map/NativeMapView';
+import { deviceLinkOpener } from '@/lib/services/deviceLinkOpener';
+import { filePhotoCache } from '@/lib/services/filePhotoCache';
+import { secureTokenStorage } from '@/lib/services/secureTokenStorage';
+import type { Services } from '@/lib/services/types';
+
+export function createDeviceServices(options: Pick<Services, 'apiBaseUrl' | 'entitlements'>): Services {
+  return {
+    ...options,
+    fetch,
+    MapView: NativeMapView,
+    photoCache: filePhotoCache,
+    tokenStorage: secureTokenStorage,
+    linkOpener: deviceLinkOpener,
+  };
+}

@@ -1,0 +1,12 @@
+const { expo } = require('../app.json');
+
+module.exports = {
+  name: expo.name,
+  slug: expo.slug,
+  version: expo.version,
+  scheme: expo.scheme,
+  userInterfaceStyle: expo.userInterfaceStyle,
+  platforms: [...expo.platforms, 'web'],
+  web: { bundler: 'metro', output: 'single' },
+  extra: { apiPort: process.env.PORT ?? '4000' },
+};

@@ -1,0 +1,12 @@
+import { loadCachedCatalog } from '@/lib/catalog/catalogStore';
+import { useEntitlementStore } from '@/lib/entitlements/entitlementStore';
+import { useFilterStore } from '@/lib/filters/filterStore';
+import { useViewportStore } from '@/lib/map/mapStore';
+import { usePreferencesStore } from '@/lib/preferences/preferencesStore';
+
+const PERSISTED_STORES = [usePreferencesStore, useEntitlementStore, useFilterStore, useViewportStore];
+
+/** Loads everything that the first screen needs. Each value loads on its own, so a corrupt one affects no other. */
+export async function loadStoredState(): Promise<void> {
+  await Promise.allSettled([...PERSISTED_STORES.map((store) => store.persist.rehydrate()), loadCachedCatalog()]);
+}

@@ -1,0 +1,12 @@
+import { useEffect } from 'react';
+import { useAutomaticSync } from '@/lib/catalog/useAutomaticSync';
+import { refreshLocationPermission } from '@/lib/location/locationStore';
+import { watchConnectivity } from '@/lib/network/connectivity';
+import { useForegroundEffect } from './useForegroundEffect';
+
+/** Runs the checks that keep the app's state current for as long as it is open. */
+export function useBackgroundTasks(): void {
+  useEffect(() => watchConnectivity(), []);
+  useForegroundEffect(refreshLocationPermission);
+  useAutomaticSync();
+}

@@ -1,0 +1,68 @@
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  getLastKnownPositionAsync,
+  hasServicesEnabledAsync,
+  requestForegroundPermissionsAsync,
+  type LocationObject,
+} from 'expo-location';
+import { create } from 'zustand';
+import type { LngLat } from '@/lib/map/types';
+
+const POSITION_TIMEOUT_MS = 10_000;
+
+interface LocationState {
+  isDenied: boolean;
+  /** The position from the latest `locateDevice` call. */
+  position: LngLat | null;
+}
+
+export const useLocationStore = create<LocationState>(() => ({ isDenied: false, position: null }));
+
+export const LOCATION_FAILURE_MESSAGES = {
+  denied: 'Location is off for Rackless. You can allow it in your phone’s settings.',
+  servicesDisabled: 'Turn on your phone’s location services, then try again.',
+  unavailable: 'Couldn’t find your location. Try again with a clear view of the sky.',
+};
+
+type LocateResult = { position: LngLat; failure?: undefined } | { failure: keyof typeof LOCATION_FAILURE_MESSAGES };
+
+function setPermissionStatus(status: string): void {
+  useLocationStore.setState(status === 'denied' ? { isDenied: true, position: null } : { isDenied: false });
+}
+
+/** Reads the permission without prompting, since the user can change it in the system settings. */
+export async function refreshLocationPermission(): Promise<void> {
+  setPermissionStatus((await getForegroundPermissionsAsync()).status);
+}
+
+/** `getCurrentPositionAsync` can hang, so this resolves to null after POSITION_TIMEOUT_MS. */
+function getCurrentPosition(accuracy: Accuracy): Promise<LocationObject | null> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
+    getCurrentPositionAsync({ accuracy })
+      .then(resolve, () => resolve(null))
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+/**
+ * Asks for permission if needed, and finds the device. With `isPrecise`, it uses GPS accuracy and never falls back to
+ * the last known position.
+ */
+export async function locateDevice({ isPrecise = false } = {}): Promise<LocateResult> {
+  if (!(await hasServicesEnabledAsync())) return { failure: 'servicesDisabled' };
+  const permission = await requestForegroundPermissionsAsync();
+  setPermissionStatus(permission.status);
+  if (!permission.granted) return { failure: 'denied' };
+
+  const location = isPrecise
+    ? await getCurrentPosition(Accuracy.High)
+    : ((await getCurrentPosition(Accuracy.Balanced)) ?? (await getLastKnownPositionAsync()));
+  if (!location) return { failure: 'unavailable' };
+
+  const position: LngLat = [location.coords.longitude, location.coords.latitude];
+  useLocationStore.setState({ position });
+  return { position };
+}
