@@ -1,0 +1,4 @@
+import { defineConfig } from '@playwright/test';
+import { PREVIEW_CONFIG } from './support/previewConfig';
+
+export default defineConfig({ ...PREVIEW_CONFIG, testMatch: '*.spec.ts' });

@@ -1,0 +1,81 @@
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import sharp from 'sharp';
+import { waitForMaps } from '../e2e/support/map';
+import { PROJECT_ROOT } from '../e2e/support/previewConfig';
+
+const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'screenshots');
+const GAP = 12;
+const LAYOUT_SETTLE_MS = 500;
+
+const VARIANTS = [
+  { colorScheme: 'light', width: 390, height: 844, textScale: 1 },
+  { colorScheme: 'dark', width: 390, height: 844, textScale: 1 },
+  { colorScheme: 'dark', width: 320, height: 640, textScale: 1 },
+  { colorScheme: 'light', width: 320, height: 640, textScale: 1 },
+  { colorScheme: 'light', width: 390, height: 844, textScale: 2 },
+] as const;
+
+/** A browser has no system text size, so this scales each text as a phone does, up to its `maxFontSizeMultiplier`. */
+function scaleText(textScale: number) {
+  const elements = [...document.querySelectorAll<HTMLElement>('div[dir="auto"], h1, input, textarea')];
+  for (const element of elements) {
+    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
+    let fiber = element[fiberKey];
+    for (let depth = 0; depth < 4 && fiber && !fiber.memoizedProps?.maxFontSizeMultiplier; depth++)
+      fiber = fiber.return;
+    const maxScale = fiber?.memoizedProps?.maxFontSizeMultiplier;
+    if (!maxScale) continue;
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    element.baseFont ??= { fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
+    const scale = Math.min(textScale, maxScale);
+    element.style.fontSize = `${element.baseFont.fontSize * scale}px`;
+    element.style.lineHeight = `${element.baseFont.lineHeight * scale}px`;
+  }
+}
+
+async function applyVariant(page: Page, { colorScheme, width, height, textScale }, extraHeight: number) {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize({ width, height: height + extraHeight });
+  await page.evaluate(scaleText, textScale);
+  await page.waitForTimeout(LAYOUT_SETTLE_MS);
+  await waitForMaps(page);
+}
+
+async function checkAccessibility(page: Page, name: string) {
+  // These rules concern a web page's keyboard focus and title, which a phone app does not have.
+  const axe = new AxeBuilder({ page }).disableRules([
+    'scrollable-region-focusable',
+    'aria-hidden-focus',
+    'document-title',
+  ]);
+  const findings = (await axe.analyze()).violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '')}`));
+  expect.soft(findings, `Accessibility of ${name}`).toEqual([]);
+}
+
+/**
+ * Saves the current state as `screenshots/<name>.png`: light and dark at 390 and 320 points, and 200% text, side by
+ * side. It fails the test on a serious axe finding. `extraHeight` reveals more of a long screen.
+ */
+export async function capture(page: Page, name: string, { extraHeight = 0 } = {}) {
+  const images = [];
+  let left = 0;
+  for (const variant of VARIANTS) {
+    await applyVariant(page, variant, extraHeight);
+    images.push({ input: await page.screenshot(), left, top: 0 });
+    left += variant.width + GAP;
+    if (variant.width === 390 && variant.textScale === 1)
+      await checkAccessibility(page, `${name} (${variant.colorScheme})`);
+  }
+  await applyVariant(page, VARIANTS[0], 0);
+
+  const size = { width: left - GAP, height: VARIANTS[0].height + extraHeight };
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  await sharp({ create: { ...size, channels: 3, background: '#8A8F8B' } })
+    .composite(images)
+    .toFile(path.join(OUTPUT_DIRECTORY, `${name}.png`));
+}
