@@ -85,6 +85,14 @@ describe('POST /curator/trails/{id}/route', () => {
     expect(decodeRoute(body.trail).flat().length).toSatisfy((pointCount) => pointCount > 240 && pointCount <= 300);
   });
 
+  it('simplifies a long zigzag without overflowing the stack', async () => {
+    const zigzag = Array.from({ length: 20_000 }, (_value, index) => [-90 + index / 10_000, 45 + (index % 2) / 100]);
+
+    const { status } = await uploadRoute(buildGeoJson(zigzag));
+
+    expect(status).toBe(200);
+  });
+
   it('increments the revision once when an upload is repeated', async () => {
     const trail = await createTrail(pool);
     await uploadRoute(buildGeoJson(LINE), trail.id);

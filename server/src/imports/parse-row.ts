@@ -38,9 +38,10 @@ function parseOptionalFields(values: CampgroundValues, trailIdsByName: TrailIdsB
 
   /** Applies the campground editor's own rule for a field. */
   function parseField(label: string, text: string, schema: z.ZodType<string | null>): string | null {
+    if (text === '') return null;
     const result = schema.safeParse(text);
     if (!result.success) addWarning(label, text, getFirstMessage(result.error));
-    return result.data || null;
+    return result.data ?? null;
   }
 
   const countryText = COUNTRY_CODES_BY_NAME.get(values.country.toLowerCase()) ?? values.country;

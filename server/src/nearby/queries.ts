@@ -10,22 +10,27 @@ export async function findNearbyPlaces(
   radiusKm: number,
   limit: number,
 ): Promise<NearbyPlace[]> {
+  const { south, north, west, east } = calculateBoundingBox(lat, lon, radiusKm);
+  const { rows } = await db.query<NearbyPlace>({
+    // A named statement is prepared once per connection; planning costs as much as a typical execution.
+    name: 'find-nearby-places',
+    text: `SELECT name, category, lat, lon, rating, round(distance_km * 1000) / 1000 AS "distanceKm"
+           FROM nearby_places, calculate_distance_km($2, $3, lat, lon) AS distance_km
+           WHERE category = $1 AND lat BETWEEN $4 AND $5 AND lon BETWEEN $6 AND $7 AND distance_km <= $8
+           ORDER BY distance_km, name
+           LIMIT $9`,
+    values: [category, lat, lon, south, north, west, east, radiusKm, limit],
+  });
+  return rows;
+}
+
+/** A circle that crosses the antimeridian or contains a pole gets every longitude. */
+function calculateBoundingBox(lat: number, lon: number, radiusKm: number) {
   const latDelta = radiusKm / KM_PER_DEGREE;
   const maxAbsoluteLat = Math.min(Math.abs(lat) + latDelta, 90);
-  const lonDelta = Math.min(latDelta / Math.cos((maxAbsoluteLat * Math.PI) / 180), 180);
-  const { rows } = await db.query<NearbyPlace>(
-    // The second longitude condition matches across the antimeridian.
-    `SELECT name, category, lat, lon, rating, round(distance_km * 1000) / 1000 AS "distanceKm"
-     FROM nearby_places, calculate_distance_km($2, $3, lat, lon) AS distance_km
-     WHERE category = $1
-       AND lat BETWEEN $2::float8 - $4 AND $2::float8 + $4
-       AND (abs(lon - $3) <= $5 OR abs(lon - $3) >= 360 - $5)
-       AND distance_km <= $6
-     ORDER BY distance_km, name
-     LIMIT $7`,
-    [category, lat, lon, latDelta, lonDelta, radiusKm, limit],
-  );
-  return rows;
+  const lonDelta = latDelta / Math.cos((maxAbsoluteLat * Math.PI) / 180);
+  const [west, east] = Math.abs(lon) + lonDelta > 180 ? [-180, 180] : [lon - lonDelta, lon + lonDelta];
+  return { south: lat - latDelta, north: lat + latDelta, west, east };
 }
 
 /**

@@ -1,16 +1,13 @@
 import polyline from '@mapbox/polyline';
 import { length } from '@turf/length';
-import { simplify } from '@turf/simplify';
 import type { MultiLineString, Position } from 'geojson';
 import { InputFileError } from '../input-files/input-file-error.js';
 import { joinLines } from './join-lines.js';
+import { MAX_ROUTE_POINTS, simplifyLines } from './simplify-lines.js';
 
-const MAX_ROUTE_POINTS = 300;
-/** A closed loop keeps 3 points at any tolerance, so this many parts always fit. */
+/** Each part keeps its 2 endpoints at any tolerance, so this leaves a third of the points for shape. */
 const MAX_ROUTE_PARTS = MAX_ROUTE_POINTS / 3;
 const POLYLINE_PRECISION = 5;
-const MIN_TOLERANCE_DEGREES = 10 ** -POLYLINE_PRECISION;
-const BISECTION_STEPS = 10;
 
 interface Route {
   routePolylines: string[];
@@ -32,7 +29,7 @@ export function buildRoute(lines: Position[][]): Route {
   const geometry: MultiLineString = { type: 'MultiLineString', coordinates: parts };
   const miles = length({ type: 'Feature', properties: null, geometry }, { units: 'miles' });
   return {
-    routePolylines: simplifyToPointLimit(geometry).coordinates.map((coordinates) =>
+    routePolylines: simplifyLines(parts, miles).map((coordinates) =>
       polyline.fromGeoJSON({ type: 'LineString', coordinates }, POLYLINE_PRECISION),
     ),
     routeLengthMiles: Math.round(miles * 100) / 100,
@@ -46,27 +43,4 @@ function hasExtent(line: Position[]): boolean {
 /** A way that belongs to two relations is exported twice, and would count twice in the length. */
 function removeDuplicateLines(lines: Position[][]): Position[][] {
   return [...new Map(lines.map((line) => [String(line), line])).values()];
-}
-
-/** Bisects, on a logarithmic scale, for the smallest tolerance whose result fits the limit. */
-function simplifyToPointLimit(geometry: MultiLineString): MultiLineString {
-  if (isWithinPointLimit(geometry)) return geometry;
-  let lowerTolerance = MIN_TOLERANCE_DEGREES;
-  let upperTolerance = 360;
-  let best = simplify(geometry, { tolerance: upperTolerance });
-  for (let step = 0; step < BISECTION_STEPS; step += 1) {
-    const tolerance = Math.sqrt(lowerTolerance * upperTolerance);
-    const candidate = simplify(geometry, { tolerance });
-    if (isWithinPointLimit(candidate)) {
-      best = candidate;
-      upperTolerance = tolerance;
-    } else {
-      lowerTolerance = tolerance;
-    }
-  }
-  return best;
-}
-
-function isWithinPointLimit({ coordinates }: MultiLineString): boolean {
-  return coordinates.flat().length <= MAX_ROUTE_POINTS;
 }
