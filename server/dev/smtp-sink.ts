@@ -4,7 +4,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import type { Mail } from '../src/auth/mailer.js';
 
-export interface SmtpSink {
+interface SmtpSink {
   url: string;
   /** Newest first. */
   mails: Mail[];

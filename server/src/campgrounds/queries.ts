@@ -30,7 +30,7 @@ export type CampgroundFields = Pick<
   | 'rideAccessVerified'
 >;
 
-export type CampgroundStatus = Pick<CuratorCampground, 'state' | 'verifiedAt'>;
+type CampgroundStatus = Pick<CuratorCampground, 'state' | 'verifiedAt'>;
 
 const CURATOR_COLUMNS = `${CAMPGROUND_SUMMARY_COLUMNS}, ${CAMPGROUND_DETAIL_COLUMNS},
   state, state <> 'draft' AS "rideAccessVerified", revision, updated_at AS "updatedAt"`;

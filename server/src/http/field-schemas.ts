@@ -6,7 +6,7 @@ import { createTextSchema } from './validation.js';
 const NORTH_AMERICAN_CALLING_CODE = '1';
 
 /** Returns the display form, such as "(800) 555-0199 ext. 12", or undefined unless `text` is one valid number. */
-export function normalizePhone(text: string): string | undefined {
+function normalizePhone(text: string): string | undefined {
   const phone = parsePhoneNumberFromString(text, { defaultCountry: 'US', extract: false });
   if (!phone?.isValid()) return undefined;
   return phone.countryCallingCode === NORTH_AMERICAN_CALLING_CODE
@@ -15,7 +15,7 @@ export function normalizePhone(text: string): string | undefined {
 }
 
 /** Adds https:// when `text` has no scheme. Returns undefined unless the result is an HTTP URL without credentials. */
-export function normalizeWebsite(text: string): string | undefined {
+function normalizeWebsite(text: string): string | undefined {
   const url = /^\w+:\/\//.test(text) ? text.replace(/^https?/i, (scheme) => scheme.toLowerCase()) : `https://${text}`;
   const isValid = validator.isURL(url, { protocols: ['http', 'https'], require_protocol: true, disallow_auth: true });
   return isValid ? url : undefined;

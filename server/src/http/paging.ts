@@ -4,7 +4,7 @@ export const pageQuerySchema = z.object({
   offset: z.coerce.number().int().min(0).max(1_000_000).default(0),
   limit: z.coerce.number().int().min(1).max(200).default(50),
 });
-export type PageQuery = z.output<typeof pageQuerySchema>;
+type PageQuery = z.output<typeof pageQuerySchema>;
 
 export const pageInfoSchema = z.object({
   totalCount: z.int(),

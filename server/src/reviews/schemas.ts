@@ -28,7 +28,7 @@ export const curatorReviewInputSchema = z
   .object({ id: idSchema.optional(), campgroundId: idSchema, ...reviewInputSchema.shape })
   .meta({ id: 'CuratorReviewInput' });
 
-/** The position of the last review of a page. */
+/** The last review of a page. The year is limited because PostgreSQL rejects the valid ISO year 0000. */
 const cursorPositionSchema = z.object({ createdAt: z.iso.datetime().startsWith('2'), id: idSchema });
 export type ReviewCursor = z.output<typeof cursorPositionSchema>;
 

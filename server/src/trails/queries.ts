@@ -5,7 +5,7 @@ import type { CuratorTrail, TrailInput } from './schemas.js';
 const CURATOR_COLUMNS = `${TRAIL_SUMMARY_COLUMNS}, ${TRAIL_DETAIL_COLUMNS}, revision, updated_at AS "updatedAt",
   (SELECT count(*) FROM campground_trails WHERE trail_id = trail.id) AS "campgroundCount"`;
 
-export interface LocatedTrail extends CuratorTrail {
+interface LocatedTrail extends CuratorTrail {
   /** [lon, lat] of each campground on the trail. */
   campgroundPositions: number[][];
 }
