@@ -14,6 +14,14 @@ export interface Entitlement {
   receipt: string | null;
 }
 
+export interface CachedEntitlement extends Entitlement {
+  /** Null before the first successful check, and after the stored value was corrupted. */
+  checkedAt: string | null;
+}
+
+/** `unconfirmed` locks premium content like `free`, but deletes none of it. */
+export type PremiumStatus = 'premium' | 'free' | 'unconfirmed';
+
 export const FREE_ENTITLEMENT: Entitlement = { premium: false, kind: 'none', expiresAt: null, receipt: null };
 
 /** The boundary to a billing vendor. Each method rejects when the store fails or is unreachable. */

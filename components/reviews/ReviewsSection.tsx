@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { ReportReviewSheet } from '@/components/reports/ReportReviewSheet';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import type { Campground } from '@/lib/catalog/types';
+import { formatCount } from '@/lib/format/count';
+import { NO_RATINGS_LABEL } from '@/lib/format/rating';
+import { useOwnReview } from '@/lib/reviews/reviewQueries';
+import { useVisibleReviews } from '@/lib/reviews/reviewerStore';
+import type { Review } from '@/lib/reviews/types';
+import { SPACING } from '@/lib/theme/tokens';
+import { RatingOverview } from './RatingOverview';
+import { ReviewWithAction } from './ReviewWithAction';
+
+/** The rating and the newest reviews of a full-tier campground. They come from the catalog, so they show offline. */
+export function ReviewsSection({ campground }: { campground: Campground }) {
+  const { id, ratingCount, latestReviews = [] } = campground;
+  const ownReview = useOwnReview(id).data;
+  const reviews = useVisibleReviews(latestReviews);
+  const [reportedReview, setReportedReview] = useState<Review | null>(null);
+
+  const writeButton = (
+    <Button
+      variant="text"
+      label={ownReview ? 'Edit your review' : 'Write a review'}
+      onPress={() => router.push(`/campground/${id}/review`)}
+    />
+  );
+
+  return (
+    <Section title="Reviews" action={writeButton}>
+      <Card layout="rows">
+        {ratingCount > 0 ? (
+          <RatingOverview campground={campground} />
+        ) : (
+          <ListRow
+            leading={<IconTile icon="star-outline" />}
+            title={NO_RATINGS_LABEL}
+            titleVariant="headline"
+            subtitle="Stayed here? Tell other riders how it was."
+          />
+        )}
+        {reviews.map((review) => (
+          <ReviewWithAction
+            key={review.id}
+            review={review}
+            isOwn={review.id === ownReview?.id}
+            onReport={setReportedReview}
+          />
+        ))}
+        {ratingCount > latestReviews.length && (
+          <Button
+            variant="text"
+            label={`See all ${formatCount(ratingCount, 'review')}`}
+            onPress={() => router.push(`/campground/${id}/reviews`)}
+            style={styles.seeAll}
+          />
+        )}
+      </Card>
+      <ReportReviewSheet review={reportedReview} onClose={() => setReportedReview(null)} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  seeAll: { justifyContent: 'flex-start', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.lg },
+});

@@ -1,0 +1,3 @@
+import type { ApiSchemas } from '@/lib/api/types';
+
+export type Review = ApiSchemas['Review'];
