@@ -1,5 +1,11 @@
 import type { Queryable } from '../db/pool.js';
-import { buildCandidateClauses, listCandidateParameters } from '../search/candidate-sql.js';
+import {
+  buildCandidateConditions,
+  CANDIDATE_LIMIT,
+  FIRST_WORD,
+  listCandidateParameters,
+  REGION_CODES,
+} from '../search/candidate-sql.js';
 import type { ParsedQuery } from '../search/parse-query.js';
 import type { Searchable } from '../search/score-match.js';
 import type { GeocodeResult, NearbyCampground } from './schemas.js';
@@ -19,10 +25,11 @@ export interface Place extends Omit<GeocodeResult, 'boundingBox'> {
 }
 
 export async function findPlaceCandidates(db: Queryable, query: ParsedQuery): Promise<(Place & Searchable)[]> {
-  const { isCandidate, isExact, hasEveryWord, firstWord, limit } = buildCandidateClauses('region = ANY($7)');
+  const { isCandidate, isExact, hasEveryWord } = buildCandidateConditions(`region = ANY(${REGION_CODES})`);
   const leadingWords = query.words.slice(0, query.words.length - (query.regionSuffix?.wordCount ?? 0));
-  const { rows } = await db.query<Place & Searchable>(
-    `SELECT ${PLACE_COLUMNS}, search_name AS "searchName", ARRAY[region] AS regions
+  const { rows } = await db.query<Place & Searchable>({
+    name: 'findPlaceCandidates',
+    text: `SELECT ${PLACE_COLUMNS}, search_name AS "searchName", ARRAY[region] AS regions
      FROM gazetteer_places WHERE ${isCandidate}
      ORDER BY
        search_name IN ($9, $10) DESC,
@@ -30,10 +37,14 @@ export async function findPlaceCandidates(db: Queryable, query: ParsedQuery): Pr
          WHEN ${isExact} THEN 0
          WHEN ${hasEveryWord} THEN 1 + levenshtein_less_equal(left(search_name, length($10)), $10, 3)
        END,
-       starts_with(search_name, ${firstWord}) DESC, kind = 'region' DESC, population DESC
-     LIMIT ${limit}`,
-    [...listCandidateParameters(query), query.words.join(' '), leadingWords.join(' ').slice(0, MAX_COMPARED_LENGTH)],
-  );
+       starts_with(search_name, ${FIRST_WORD}) DESC, kind = 'region' DESC, population DESC
+     LIMIT ${CANDIDATE_LIMIT}`,
+    values: [
+      ...listCandidateParameters(query),
+      query.words.join(' '),
+      leadingWords.join(' ').slice(0, MAX_COMPARED_LENGTH),
+    ],
+  });
   return rows;
 }
 

@@ -19,18 +19,17 @@ export interface ParsedQuery {
   regionSuffix: RegionSuffix | undefined;
   allWordKeys: KeyQueries;
   /** For the words before `regionSuffix`. */
-  leadingWordKeys: KeyQueries;
+  leadingWordKeys: KeyQueries | undefined;
 }
 
 function buildKeyQueries(queryWords: QueryWord[]): KeyQueries {
   const words = queryWords.map(({ word }) => word);
   const terms = queryWords.map(({ word, typoKeys }, index) => {
-    // A word may be one part of a name's word: "lake view" for "Lakeview".
-    const joinedWords = [index - 2, index - 1]
-      .filter((startIndex) => startIndex >= 0)
-      .map((startIndex) => words.slice(startIndex, index + 1).join(''));
-    const phrases = [word, ...joinedWords.slice(-1), word + (words[index + 1] ?? '')];
-    const prefixes = new Set([word, ...joinedWords, ...phrases.flatMap(listSynonyms)]);
+    const joinWords = (start: number, end: number) => words.slice(Math.max(0, index + start), index + end).join('');
+    // The word may be the end of a split word ("lake view"), or part of a phrase with a synonym ("state park").
+    const joinedWords = [word, joinWords(-1, 1), joinWords(-2, 1)];
+    const synonyms = [...joinedWords, joinWords(0, 2), joinWords(-1, 2), joinWords(0, 3)].flatMap(listSynonyms);
+    const prefixes = new Set([...joinedWords, ...synonyms]);
     // Folded words hold only letters and digits, so they need no escaping.
     const exactKeys = [...prefixes].map((prefix) => `'${prefix}':*`);
     return { word, exactKeys, allKeys: [...exactKeys, ...typoKeys.map((key) => `'${key}'`)] };
@@ -46,11 +45,11 @@ function buildKeyQueries(queryWords: QueryWord[]): KeyQueries {
 
 /** Returns undefined when `text` has fewer than two letters or digits. */
 export async function parseQuery(db: Queryable, text: string): Promise<ParsedQuery | undefined> {
-  const queryWords = await findQueryWords(db, text, MAX_WORD_COUNT);
+  const queryWords = (await findQueryWords(db, text)).slice(0, MAX_WORD_COUNT);
   const words = queryWords.map(({ word }) => word);
   if (words.join('').length < 2) return undefined;
   const regionSuffix = findRegionSuffix(words);
   const allWordKeys = buildKeyQueries(queryWords);
-  const leadingWordKeys = regionSuffix ? buildKeyQueries(queryWords.slice(0, -regionSuffix.wordCount)) : allWordKeys;
+  const leadingWordKeys = regionSuffix && buildKeyQueries(queryWords.slice(0, -regionSuffix.wordCount));
   return { words, regionSuffix, allWordKeys, leadingWordKeys };
 }

@@ -1,7 +1,7 @@
 import { findCampgroundSummaries, findTrailSummaries } from '../catalog/queries.js';
 import type { Queryable } from '../db/pool.js';
 import { parseQuery, type ParsedQuery } from './parse-query.js';
-import { findCampgroundCandidates, findTrailCandidates, type CatalogCandidate } from './queries.js';
+import { findCatalogCandidates, type CatalogCandidate } from './queries.js';
 import type { SearchResults } from './schemas.js';
 import { scoreCandidates } from './score-match.js';
 
@@ -15,19 +15,14 @@ function rankIds(query: ParsedQuery, candidates: CatalogCandidate[], limit: numb
     .map(({ candidate }) => candidate.id);
 }
 
-async function searchCampgrounds(db: Queryable, query: ParsedQuery) {
-  const ids = rankIds(query, await findCampgroundCandidates(db, query), MAX_CAMPGROUND_COUNT);
-  return ids.length > 0 ? findCampgroundSummaries(db, ids) : [];
-}
-
-async function searchTrails(db: Queryable, query: ParsedQuery) {
-  const ids = rankIds(query, await findTrailCandidates(db, query), MAX_TRAIL_COUNT);
-  return ids.length > 0 ? findTrailSummaries(db, ids) : [];
-}
-
 export async function searchCatalog(db: Queryable, text: string): Promise<SearchResults> {
   const query = await parseQuery(db, text);
   if (!query) return { campgrounds: [], trails: [] };
-  const [campgrounds, trails] = await Promise.all([searchCampgrounds(db, query), searchTrails(db, query)]);
-  return { campgrounds, trails };
+  const candidates = await findCatalogCandidates(db, query);
+  const campgroundIds = rankIds(query, candidates.campgrounds, MAX_CAMPGROUND_COUNT);
+  const trailIds = rankIds(query, candidates.trails, MAX_TRAIL_COUNT);
+  return {
+    campgrounds: campgroundIds.length > 0 ? await findCampgroundSummaries(db, campgroundIds) : [],
+    trails: trailIds.length > 0 ? await findTrailSummaries(db, trailIds) : [],
+  };
 }

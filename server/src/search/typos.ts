@@ -2,6 +2,10 @@ const MIN_LENGTH_FOR_ONE_TYPO = 4;
 const MIN_LENGTH_FOR_TWO_TYPOS = 9;
 const MIN_PREFIX_LENGTH = 6;
 
+/** The letters that a substitution, an insertion, a deletion and a transposition consume from each word. */
+// prettier-ignore
+const EDIT_STEPS = [[1, 1], [1, 0], [0, 1], [2, 2]] as const;
+
 /** Returns the Damerau-Levenshtein distance, or a number above `limit`. With `isPrefix`, `word` may go on for free. */
 function countEdits(typed: string, word: string, limit: number, isPrefix: boolean): number {
   let index = 0;
@@ -9,12 +13,13 @@ function countEdits(typed: string, word: string, limit: number, isPrefix: boolea
   if (index === typed.length) return isPrefix ? 0 : word.length - index;
   if (limit === 0) return Infinity;
 
-  const countAfter = (typedOffset: number, wordOffset: number) =>
-    countEdits(typed.slice(index + typedOffset), word.slice(index + wordOffset), limit - 1, isPrefix);
-  const isTransposition = typed[index] === word[index + 1] && typed[index + 1] === word[index];
-  return (
-    1 + Math.min(countAfter(1, 1), countAfter(1, 0), countAfter(0, 1), isTransposition ? countAfter(2, 2) : Infinity)
-  );
+  let editCount = Infinity;
+  for (const [typedStep, wordStep] of EDIT_STEPS) {
+    if (typedStep === 2 && !(typed[index] === word[index + 1] && typed[index + 1] === word[index])) continue;
+    const restCount = countEdits(typed.slice(index + typedStep), word.slice(index + wordStep), limit - 1, isPrefix);
+    editCount = Math.min(editCount, 1 + restCount);
+  }
+  return editCount;
 }
 
 /** Returns the number of typos that turn `word` into `typed`, or undefined when there are too many for its length. */
