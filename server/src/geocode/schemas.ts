@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { campgroundStateSchema } from '../campgrounds/schemas.js';
 
 export const geocodeResultSchema = z
   .object({
@@ -25,7 +26,7 @@ export type NearestTown = z.output<typeof nearestTownSchema>;
 const nearbyCampgroundSchema = z.object({
   id: z.uuid(),
   name: z.string(),
-  state: z.enum(['draft', 'verified', 'published', 'unpublished']),
+  state: campgroundStateSchema,
   distanceKm: z.number(),
 });
 export type NearbyCampground = z.output<typeof nearbyCampgroundSchema>;
