@@ -1,38 +1,38 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HookupGuideSheet } from '@/components/campground/HookupGuideSheet';
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
-import { HOOKUP_TYPES, HOOKUPS } from '@/lib/catalog/hookups';
-import { toggleHookup, updateFilters, useFilterStore } from '@/lib/filters/filterStore';
-import { SPACING } from '@/lib/theme/tokens';
+import { SearchButton } from '@/components/search/SearchButton';
+import { Row } from '@/components/ui/Row';
+import { setSectionOpen } from '@/lib/filters/sectionStore';
+import { GUTTER, SPACING } from '@/lib/theme/tokens';
+import { FilterChips } from './FilterChips';
+import { FiltersButton } from './FiltersButton';
+import { FiltersSheet } from './FiltersSheet';
 
-/** The top of the Map and List tabs. Its hookup chips filter at once and double as the map's legend. */
+/** The top of the Map and List tabs: search, the Filters button and the filter chips. */
 export function BrowseHeader({ isFloating = false }: { isFloating?: boolean }) {
-  const hookups = useFilterStore((state) => state.hookups);
+  const [isFiltersOpen, setIsFiltersOpen] = useState(false);
   const [isGuideOpen, setIsGuideOpen] = useState(false);
+
+  function openTrailFilters() {
+    setSectionOpen('trails', true);
+    setIsFiltersOpen(true);
+  }
+
   return (
-    <View style={[styles.header, isFloating && styles.floating]}>
-      <ChipRow>
-        {HOOKUP_TYPES.map((type) => (
-          <Chip
-            key={type}
-            label={type === 'none' ? HOOKUPS[type].label : HOOKUPS[type].shortLabel}
-            aria-label={HOOKUPS[type].label}
-            icon={HOOKUPS[type].icon}
-            iconColor={HOOKUPS[type].tone}
-            isSelected={hookups.includes(type)}
-            onPress={() => updateFilters({ hookups: toggleHookup(hookups, type) })}
-          />
-        ))}
-        <Chip role="button" label="Hookup guide" icon="help-circle-outline" onPress={() => setIsGuideOpen(true)} />
-      </ChipRow>
+    <View style={styles.header}>
+      <Row style={styles.searchRow}>
+        <SearchButton isFloating={isFloating} />
+        <FiltersButton isFloating={isFloating} onPress={() => setIsFiltersOpen(true)} />
+      </Row>
+      <FilterChips onTrailLengthPress={openTrailFilters} onGuidePress={() => setIsGuideOpen(true)} />
+      <FiltersSheet isOpen={isFiltersOpen} onClose={() => setIsFiltersOpen(false)} />
       <HookupGuideSheet isOpen={isGuideOpen} onClose={() => setIsGuideOpen(false)} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.xs, paddingVertical: SPACING.sm },
-  floating: { pointerEvents: 'box-none' },
+  header: { gap: 6, paddingBottom: SPACING.xs, paddingTop: SPACING.sm, pointerEvents: 'box-none' },
+  searchRow: { paddingHorizontal: GUTTER, pointerEvents: 'box-none' },
 });

@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '@/lib/navigation/useHardwareBack';
@@ -21,36 +21,68 @@ interface SheetProps {
   title: string;
   /** Rendered in a portal at the app's root, so it has no access to the screen's own contexts. */
   children: ReactNode;
+  /** Makes the sheet full height, with `children` scrolling between a fixed title and this footer. */
+  footer?: ReactNode;
+  /** Set to false when `children` contain a slider, whose drag the sheet would otherwise take over. */
+  isContentDraggable?: boolean;
 }
+
+const FULL_HEIGHT_PROPS = { enableDynamicSizing: false, snapPoints: ['100%'] };
 
 function Backdrop(props: BottomSheetBackdropProps) {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel="Close sheet" />;
 }
 
-export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
+/** Drives the modal's imperative API from `isOpen`. */
+function useModalPresentation(isOpen: boolean, onClose: () => void) {
   const modalRef = useRef<BottomSheetModal>(null);
-  // Calling dismiss() on a dismissed modal blocks every later present().
-  const isPresentedRef = useRef(false);
+  // dismiss() on a dismissed modal blocks every later present(), and present() on a dismissing modal is ignored.
+  const statusRef = useRef<'presented' | 'dismissing' | 'dismissed'>('dismissed');
+  const [dismissCount, setDismissCount] = useState(0);
 
   useEffect(() => {
-    if (isOpen === isPresentedRef.current) return;
-    isPresentedRef.current = isOpen;
-    if (isOpen) {
+    if (isOpen && statusRef.current === 'dismissed') {
+      statusRef.current = 'presented';
       Keyboard.dismiss();
       modalRef.current?.present();
-    } else {
+    } else if (!isOpen && statusRef.current === 'presented') {
+      statusRef.current = 'dismissing';
       modalRef.current?.dismiss();
     }
-  }, [isOpen]);
-  useHardwareBack(isOpen, onClose);
+  }, [isOpen, dismissCount]);
 
   function handleDismiss() {
-    if (!isPresentedRef.current) return;
-    isPresentedRef.current = false;
-    onClose();
+    const isUserGesture = statusRef.current === 'presented';
+    statusRef.current = 'dismissed';
+    if (isUserGesture) onClose();
+    // Runs the effect again, in case `isOpen` became true during the closing animation.
+    else setDismissCount((count) => count + 1);
   }
+
+  return { modalRef, handleDismiss };
+}
+
+export function Sheet({ isOpen, onClose, title, children, footer, isContentDraggable = true }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { modalRef, handleDismiss } = useModalPresentation(isOpen, onClose);
+  useHardwareBack(isOpen, onClose);
+
+  const paddingBottom = Math.max(insets.bottom, SPACING.lg);
+  const dialogProps = {
+    role: 'dialog',
+    'aria-modal': true,
+    'aria-label': title,
+    onAccessibilityEscape: onClose,
+  } as const;
+  const titleRow = (
+    <Row>
+      <Text role="heading" variant="figure" style={styles.title}>
+        {title}
+      </Text>
+      <IconButton icon="close" label="Close" variant="muted" onPress={onClose} />
+    </Row>
+  );
 
   return (
     <BottomSheetModal
@@ -58,28 +90,27 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
       accessible={false}
       stackBehavior="push"
       topInset={insets.top + SPACING.lg}
+      enableContentPanningGesture={isContentDraggable}
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
       onDismiss={handleDismiss}
+      {...(footer ? FULL_HEIGHT_PROPS : undefined)}
     >
-      <BottomSheetScrollView>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}
-        >
-          <Row>
-            <Text role="heading" variant="figure" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" variant="muted" onPress={onClose} />
-          </Row>
-          {children}
+      {footer ? (
+        <View {...dialogProps} style={styles.fullHeight}>
+          <View style={styles.fixedTitle}>{titleRow}</View>
+          <BottomSheetScrollView contentContainerStyle={styles.content}>{children}</BottomSheetScrollView>
+          <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
         </View>
-      </BottomSheetScrollView>
+      ) : (
+        <BottomSheetScrollView>
+          <View {...dialogProps} style={[styles.content, { paddingBottom }]}>
+            {titleRow}
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      )}
     </BottomSheetModal>
   );
 }
@@ -89,4 +120,12 @@ const useStyles = createThemedStyles((colors) => ({
   handle: { backgroundColor: colors.border, width: 40 },
   content: { gap: SPACING.md, paddingHorizontal: GUTTER },
   title: { flex: 1 },
+  fullHeight: { flex: 1 },
+  fixedTitle: {
+    borderBottomColor: colors.border,
+    borderBottomWidth: 1,
+    paddingBottom: SPACING.sm,
+    paddingHorizontal: GUTTER,
+  },
+  footer: { borderTopColor: colors.border, borderTopWidth: 1, paddingHorizontal: GUTTER, paddingTop: SPACING.md },
 }));

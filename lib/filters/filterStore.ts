@@ -2,10 +2,13 @@ import { z } from 'zod';
 import { HOOKUP_TYPES, type Hookup } from '@/lib/catalog/hookups';
 import { createPersistedStore } from '@/lib/storage/createPersistedStore';
 
+export const CONNECTED_MILES_LIMIT = 100;
+export const CONNECTED_MILES_STEP = 5;
+
 const filtersSchema = z.object({
   /** Empty means every type. */
   hookups: z.array(z.enum(HOOKUP_TYPES)).catch([]),
-  minConnectedMiles: z.number().min(0).catch(0),
+  minConnectedMiles: z.number().min(0).max(CONNECTED_MILES_LIMIT).multipleOf(CONNECTED_MILES_STEP).catch(0),
   requiresPavedOrHard: z.boolean().catch(false),
   requiresAccessibleRestroom: z.boolean().catch(false),
 });

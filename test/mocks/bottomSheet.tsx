@@ -1,5 +1,6 @@
 // The library's own mock always renders its children. This one follows present() and dismiss().
 import { useImperativeHandle, useState } from 'react';
+import { Pressable } from 'react-native';
 
 export const {
   BottomSheetModalProvider,
@@ -9,22 +10,20 @@ export const {
   BottomSheetTextInput,
 } = jest.requireActual('@gorhom/bottom-sheet/mock');
 
-export const BottomSheetFooter = ({ children }) => children;
-
-export function BottomSheetModal({ ref, children, onDismiss, footerComponent: Footer }) {
+export function BottomSheetModal({ ref, children, onDismiss }) {
   const [isPresented, setIsPresented] = useState(false);
-  useImperativeHandle(ref, () => ({
-    present: () => setIsPresented(true),
-    dismiss() {
-      setIsPresented(false);
-      onDismiss?.();
-    },
-  }));
+
+  function dismiss() {
+    setIsPresented(false);
+    onDismiss?.();
+  }
+
+  useImperativeHandle(ref, () => ({ present: () => setIsPresented(true), dismiss }));
   if (!isPresented) return null;
   return (
     <>
+      <Pressable testID="sheet-backdrop" accessible={false} onPress={dismiss} />
       {children}
-      {Footer && <Footer />}
     </>
   );
 }
