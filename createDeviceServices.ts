@@ -1,6 +1,7 @@
 import { NativeMapView } from '@/components/map/NativeMapView';
 import { deviceLinkOpener } from '@/lib/services/deviceLinkOpener';
 import { filePhotoCache } from '@/lib/services/filePhotoCache';
+import { mapLibreOfflineMaps } from '@/lib/services/mapLibreOfflineMaps';
 import { secureTokenStorage } from '@/lib/services/secureTokenStorage';
 import type { Services } from '@/lib/services/types';
 
@@ -9,6 +10,7 @@ export function createDeviceServices(options: Pick<Services, 'apiBaseUrl' | 'ent
     ...options,
     fetch,
     MapView: NativeMapView,
+    offlineMaps: mapLibreOfflineMaps,
     photoCache: filePhotoCache,
     tokenStorage: secureTokenStorage,
     linkOpener: deviceLinkOpener,

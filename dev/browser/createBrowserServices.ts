@@ -1,6 +1,7 @@
 import { getDevApiUrl } from '@/dev/getDevApiUrl';
 import type { LinkOpener, Services, TokenStorage } from '@/lib/services/types';
 import { BrowserMapView } from './BrowserMapView';
+import { browserOfflineMaps } from './browserOfflineMaps';
 import { browserPhotoCache } from './browserPhotoCache';
 import { createBrowserEntitlements } from './createBrowserEntitlements';
 import { readPreviewOption } from './previewOptions';
@@ -27,6 +28,7 @@ export function createBrowserServices(): Services {
     fetch: window.fetch.bind(window),
     entitlements: createBrowserEntitlements(),
     MapView: BrowserMapView,
+    offlineMaps: browserOfflineMaps,
     photoCache: browserPhotoCache,
     tokenStorage,
     linkOpener,

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Entitlements } from '@/lib/entitlements/types';
 import type { MapViewProps } from '@/lib/map/types';
+import type { OfflineMaps } from '@/lib/offline/types';
 import type { PhotoCache } from '@/lib/photos/types';
 
 /** Holds the curator's bearer token. */
@@ -21,6 +22,7 @@ export interface Services {
   fetch: typeof fetch;
   entitlements: Entitlements;
   MapView: ComponentType<MapViewProps>;
+  offlineMaps: OfflineMaps;
   photoCache: PhotoCache;
   tokenStorage: TokenStorage;
   linkOpener: LinkOpener;

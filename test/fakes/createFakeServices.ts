@@ -4,6 +4,7 @@ import type { PhotoRequest } from '@/lib/photos/types';
 import type { Services } from '@/lib/services/types';
 import { connection } from '../mocks/netInfo';
 import type { FakeApi } from './createFakeApi';
+import { createFakeOfflineMaps } from './createFakeOfflineMaps';
 
 function createFakePhotoCache() {
   const cachedKeys = new Set<string>();
@@ -41,6 +42,7 @@ export function createFakeServices(api: FakeApi) {
     fetch: api.fetch,
     entitlements: createFakeEntitlements(createStoreAccount()),
     MapView: NativeMapView,
+    offlineMaps: createFakeOfflineMaps(),
     photoCache: createFakePhotoCache(),
     tokenStorage: createFakeTokenStorage(),
     linkOpener: { open: jest.fn<Promise<void>, [string]>(async () => undefined) },

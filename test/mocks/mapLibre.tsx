@@ -23,3 +23,10 @@ export function GeoJSONSource({ ref, id, ...props }) {
 
 export const Layer = () => null;
 export const Images = () => null;
+
+export const OfflineManager = {
+  getPacks: jest.fn(),
+  createPack: jest.fn(),
+  deletePack: jest.fn(),
+  removeListener: jest.fn(),
+};
