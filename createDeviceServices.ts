@@ -1,4 +1,5 @@
 import { NativeMapView } from '@/components/map/NativeMapView';
+import { deviceUploader } from '@/lib/curator/uploads/deviceUploader';
 import { deviceLinkOpener } from '@/lib/services/deviceLinkOpener';
 import { filePhotoCache } from '@/lib/services/filePhotoCache';
 import { mapLibreOfflineMaps } from '@/lib/services/mapLibreOfflineMaps';
@@ -14,5 +15,6 @@ export function createDeviceServices(options: Pick<Services, 'apiBaseUrl' | 'ent
     photoCache: filePhotoCache,
     tokenStorage: secureTokenStorage,
     linkOpener: deviceLinkOpener,
+    uploader: deviceUploader,
   };
 }

@@ -5,12 +5,12 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import type { Campground } from '@/lib/catalog/types';
 import { useDirections } from '@/lib/directions/useDirections';
-import { useEntitlementStore } from '@/lib/entitlements/entitlementStore';
+import { usePremiumStatus } from '@/lib/entitlements/usePremiumStatus';
 import { DirectionsSheet } from './DirectionsSheet';
 
 /** Detail's action bar. */
 export function CampgroundActions({ campground }: { campground: Campground }) {
-  const isLocked = !useEntitlementStore((state) => state.premium);
+  const isLocked = usePremiumStatus() !== 'premium';
   const { requestDirections, chooser } = useDirections();
   return (
     <>

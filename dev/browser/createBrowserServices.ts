@@ -3,6 +3,7 @@ import type { LinkOpener, Services, TokenStorage } from '@/lib/services/types';
 import { BrowserMapView } from './BrowserMapView';
 import { browserOfflineMaps } from './browserOfflineMaps';
 import { browserPhotoCache } from './browserPhotoCache';
+import { browserUploader } from './browserUploader';
 import { createBrowserEntitlements } from './createBrowserEntitlements';
 import { readPreviewOption } from './previewOptions';
 
@@ -32,5 +33,6 @@ export function createBrowserServices(): Services {
     photoCache: browserPhotoCache,
     tokenStorage,
     linkOpener,
+    uploader: browserUploader,
   };
 }

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Uploader } from '@/lib/curator/uploads/types';
 import type { Entitlements } from '@/lib/entitlements/types';
 import type { MapViewProps } from '@/lib/map/types';
 import type { OfflineMaps } from '@/lib/offline/types';
@@ -26,4 +27,5 @@ export interface Services {
   photoCache: PhotoCache;
   tokenStorage: TokenStorage;
   linkOpener: LinkOpener;
+  uploader: Uploader;
 }

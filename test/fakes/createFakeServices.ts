@@ -5,6 +5,7 @@ import type { Services } from '@/lib/services/types';
 import { connection } from '../mocks/netInfo';
 import type { FakeApi } from './createFakeApi';
 import { createFakeOfflineMaps } from './createFakeOfflineMaps';
+import { createFakeUploader } from './createFakeUploader';
 
 function createFakePhotoCache() {
   const cachedKeys = new Set<string>();
@@ -46,5 +47,6 @@ export function createFakeServices(api: FakeApi) {
     photoCache: createFakePhotoCache(),
     tokenStorage: createFakeTokenStorage(),
     linkOpener: { open: jest.fn<Promise<void>, [string]>(async () => undefined) },
+    uploader: createFakeUploader(api),
   } satisfies Services;
 }
