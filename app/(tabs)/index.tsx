@@ -9,8 +9,9 @@ import { useFilteredEntries } from '@/lib/filters/useFilteredEntries';
 import { selectCampground, useMapStore } from '@/lib/map/mapStore';
 import { useLayoutSize } from '@/lib/map/useLayoutSize';
 import { useHardwareBack } from '@/lib/navigation/useHardwareBack';
+import { GUTTER } from '@/lib/theme/tokens';
 
-// Keeps a pin's whole circle clear of the screen edges and the overlays.
+// Keeps a pin's whole circle clear of the header and the footer.
 const PIN_MARGIN = 32;
 
 export default function MapScreen() {
@@ -24,7 +25,7 @@ export default function MapScreen() {
 
   const top = (headerSize?.height ?? 0) + PIN_MARGIN;
   const bottom = (footerSize?.height ?? 0) + PIN_MARGIN;
-  const padding = useMemo(() => ({ top, bottom, left: PIN_MARGIN, right: PIN_MARGIN }), [top, bottom]);
+  const padding = useMemo(() => ({ top, bottom, left: GUTTER, right: GUTTER }), [top, bottom]);
 
   return (
     <View style={styles.screen} onLayout={handleLayout}>

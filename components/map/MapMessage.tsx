@@ -14,7 +14,11 @@ export function MapMessage({ title, message, icon, action }: BrowseMessage) {
   return (
     <Card style={styles.card}>
       <Row aria-live="polite">
-        {icon ? <Icon name={icon} color="accent" /> : <ActivityIndicator aria-label="Loading" color={colors.accent} />}
+        {icon ? (
+          <Icon name={icon} color="accent" />
+        ) : (
+          <ActivityIndicator accessible role="progressbar" aria-label="Loading" color={colors.accent} />
+        )}
         <Text role="heading" variant="headline" style={styles.title}>
           {title}
         </Text>

@@ -32,7 +32,7 @@ function buildPinLayout(scheme: ColorScheme, diameter: number): SymbolLayerSpeci
 }
 
 function buildMarkerLayers(scheme: ColorScheme): MapLayer[] {
-  const [small, medium, large] = [40 / MARKER_IMAGE_SIZE, 48 / MARKER_IMAGE_SIZE, 56 / MARKER_IMAGE_SIZE];
+  const [small, medium, large] = [38 / MARKER_IMAGE_SIZE, 44 / MARKER_IMAGE_SIZE, 50 / MARKER_IMAGE_SIZE];
   return [
     {
       id: 'campground-clusters',

@@ -34,7 +34,11 @@ export function buildTrailSource(trails: Pick<Trail, 'routePolylines'>[], scheme
       {
         ...base,
         id: 'trail-lines',
-        paint: { 'line-color': colors.trail, 'line-width': ['interpolate', ['linear'], ['zoom'], 4, 1.4, 11, 4] },
+        minzoom: 3,
+        paint: {
+          'line-color': colors.trail,
+          'line-width': ['interpolate', ['linear'], ['zoom'], 3, 0.8, 6, 2.2, 11, 4],
+        },
       },
     ],
   };
