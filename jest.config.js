@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ES_MODULE_PACKAGES = ['@shopify/flash-list', '@maplibre', '@mapbox'];
+const ES_MODULE_PACKAGES = ['@sentry', '@shopify/flash-list', '@maplibre', '@mapbox'];
 
 function createProject(platform, testMatch) {
   return {

@@ -3,10 +3,12 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { reportError } from '@/lib/crashReports/crashReports';
 
 /** Replaces the app after a rendering error. */
-export function CrashScreen({ retry }: ErrorBoundaryProps) {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   useEffect(() => hideSplashScreen(), []);
+  useEffect(() => reportError(error), [error]);
   return (
     <Screen>
       <EmptyState

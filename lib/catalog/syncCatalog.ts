@@ -12,6 +12,12 @@ function getEntitledTier(): Tier {
   return useEntitlementStore.getState().receipt ? 'full' : 'summary';
 }
 
+/** A lost entitlement record is not a confirmed lapse, so a premium catalog stays untouched until a check succeeds. */
+function isAwaitingEntitlementCheck(): boolean {
+  const { receipt, checkedAt } = useEntitlementStore.getState();
+  return !receipt && !checkedAt && useCatalogStore.getState().catalog?.tier === 'full';
+}
+
 async function fetchChanges(api: Api, catalog: Catalog | null): Promise<CatalogResponse> {
   const fetchSince = (since: number) => getData(api.GET('/catalog', { params: { query: { since } } }));
   if (catalog?.tier !== getEntitledTier()) return fetchSince(0);
@@ -21,16 +27,16 @@ async function fetchChanges(api: Api, catalog: Catalog | null): Promise<CatalogR
 }
 
 let latestSyncId = 0;
+let latestSyncTier: Tier = 'summary';
 let latestSync = Promise.resolve(false);
 
 async function runSync(api: Api, syncId: number): Promise<boolean> {
-  const requestedTier = getEntitledTier();
   const { catalog } = useCatalogStore.getState();
   useCatalogStore.setState({ isSyncing: true });
   try {
     const response = await fetchChanges(api, catalog);
     if (syncId !== latestSyncId) return latestSync;
-    if (requestedTier !== getEntitledTier()) return syncCatalog(api);
+    if (latestSyncTier !== getEntitledTier()) return syncCatalog(api);
     const saved = replaceCatalog(applyCatalogResponse(catalog, response, new Date()));
     useCatalogStore.setState({ isSyncing: false, syncError: null });
     await saved;
@@ -47,7 +53,9 @@ async function runSync(api: Api, syncId: number): Promise<boolean> {
  * earlier response is discarded, and its caller gets the result of the new call.
  */
 export function syncCatalog(api: Api): Promise<boolean> {
+  if (isAwaitingEntitlementCheck()) return Promise.resolve(false);
   latestSyncId += 1;
+  latestSyncTier = getEntitledTier();
   latestSync = runSync(api, latestSyncId);
   return latestSync;
 }
@@ -58,11 +66,13 @@ function isStale(catalog: Catalog, now: Date): boolean {
 
 /** Syncs when the catalog is missing, stale or of the wrong tier, or when the last sync failed. */
 export async function syncCatalogIfNeeded(api: Api): Promise<void> {
-  const { catalog, syncError } = useCatalogStore.getState();
+  if (isAwaitingEntitlementCheck()) return;
+  const { catalog, isSyncing, syncError } = useCatalogStore.getState();
   const entitledTier = getEntitledTier();
   if (catalog?.tier === 'full' && entitledTier === 'summary') {
     // Premium fields are deleted without waiting for a connection.
     await replaceCatalog(toSummaryCatalog(catalog));
   }
+  if (isSyncing && latestSyncTier === entitledTier) return;
   if (!catalog || catalog.tier !== entitledTier || syncError || isStale(catalog, new Date())) await syncCatalog(api);
 }

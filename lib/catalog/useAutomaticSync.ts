@@ -10,29 +10,16 @@ import { syncCatalog, syncCatalogIfNeeded } from './syncCatalog';
 // A weak signal counts as connected, so no reconnect event follows when it improves.
 const FIRST_SYNC_RETRY_MS = 15_000;
 
-/** Checks the catalog at launch, on foreground, on reconnect and on a tier change. */
+/** Checks the catalog at launch, on foreground, on reconnect and after an entitlement check. */
 export function useAutomaticSync(): void {
   const api = useApi();
   const isOnline = useIsOnline();
   const hasFirstSyncFailed = useCatalogStore((state) => !state.catalog && !state.isSyncing && !!state.syncError);
+  const syncIfNeeded = useCallback(() => void syncCatalogIfNeeded(api), [api]);
 
-  useForegroundEffect(useCallback(() => syncCatalogIfNeeded(api), [api]));
-
-  useEffect(
-    () =>
-      useEntitlementStore.subscribe((state, previous) => {
-        if (state.receipt !== previous.receipt) void syncCatalogIfNeeded(api);
-      }),
-    [api],
-  );
-
-  useEffect(
-    () =>
-      onlineManager.subscribe((isConnected) => {
-        if (isConnected) void syncCatalogIfNeeded(api);
-      }),
-    [api],
-  );
+  useForegroundEffect(syncIfNeeded);
+  useEffect(() => useEntitlementStore.subscribe(syncIfNeeded), [syncIfNeeded]);
+  useEffect(() => onlineManager.subscribe((isConnected) => isConnected && syncIfNeeded()), [syncIfNeeded]);
 
   useEffect(() => {
     if (!hasFirstSyncFailed || !isOnline) return;

@@ -3,8 +3,9 @@ import { useEntitlementStore } from '@/lib/entitlements/entitlementStore';
 import { useFilterStore } from '@/lib/filters/filterStore';
 import { useViewportStore } from '@/lib/map/mapStore';
 import { usePreferencesStore } from '@/lib/preferences/preferencesStore';
+import { useReviewerStore } from '@/lib/reviews/reviewerStore';
 
-const PERSISTED_STORES = [usePreferencesStore, useEntitlementStore, useFilterStore, useViewportStore];
+const PERSISTED_STORES = [usePreferencesStore, useEntitlementStore, useFilterStore, useViewportStore, useReviewerStore];
 
 /** Loads everything that the first screen needs. Each value loads on its own, so a corrupt one affects no other. */
 export async function loadStoredState(): Promise<void> {

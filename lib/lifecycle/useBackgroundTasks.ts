@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useAutomaticSync } from '@/lib/catalog/useAutomaticSync';
+import { useAutomaticEntitlementCheck } from '@/lib/entitlements/useAutomaticEntitlementCheck';
 import { refreshLocationPermission } from '@/lib/location/locationStore';
 import { watchConnectivity } from '@/lib/network/connectivity';
 import { useForegroundEffect } from './useForegroundEffect';
@@ -8,5 +9,6 @@ import { useForegroundEffect } from './useForegroundEffect';
 export function useBackgroundTasks(): void {
   useEffect(() => watchConnectivity(), []);
   useForegroundEffect(refreshLocationPermission);
+  useAutomaticEntitlementCheck();
   useAutomaticSync();
 }

@@ -13,6 +13,7 @@ jest.mock('@gorhom/bottom-sheet', () => require('../mocks/bottomSheet'));
 jest.mock('expo-location', () => require('../mocks/location'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-haptics');
+jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.mock('zustand', () => require('../mocks/zustand'));
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

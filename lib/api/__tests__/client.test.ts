@@ -9,7 +9,7 @@ function createSlowFetch(text: string, intervalMs: number) {
     const read = () =>
       new Promise((resolve, reject) => {
         setTimeout(() => resolve({ done: bytes.length === 0, value: Uint8Array.from(bytes.splice(0, 1)) }), intervalMs);
-        signal.addEventListener('abort', () => reject(new Error('The operation was aborted')));
+        signal.onabort = () => reject(new Error('The operation was aborted'));
       });
     return { status: 200, body: { getReader: () => ({ read }) } };
   };

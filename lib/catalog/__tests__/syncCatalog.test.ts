@@ -14,7 +14,7 @@ const campground = buildCampground({ name: 'First', phone: '(608) 555-0142' });
 
 const getCatalog = () => useCatalogStore.getState().catalog;
 const getNames = () => getCatalog().campgrounds.map(({ name }) => name);
-const setReceipt = (receipt) => useEntitlementStore.setState({ receipt });
+const setReceipt = (receipt) => useEntitlementStore.setState({ receipt, checkedAt: new Date().toISOString() });
 
 let server;
 let serverCatalog;
@@ -97,6 +97,20 @@ it('deletes stored premium fields without a connection once the receipt is gone'
   await syncCatalogIfNeeded(api);
 
   expect((await readCatalogCache()).campgrounds[0]).not.toHaveProperty('phone');
+});
+
+it('keeps premium fields while the entitlement record is lost and unchecked', async () => {
+  await replaceCatalog(buildCatalog({ tier: 'full', campgrounds: [campground] }));
+
+  await syncCatalogIfNeeded(api);
+
+  expect(getCatalog().tier).toBe('full');
+});
+
+it('does not repeat a download that is already running', async () => {
+  await Promise.all([syncCatalogIfNeeded(api), syncCatalogIfNeeded(api)]);
+
+  expect(server.getRequests('get', '/catalog')).toHaveLength(1);
 });
 
 it('discards a response that was requested under an earlier tier', async () => {
