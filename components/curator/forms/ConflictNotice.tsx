@@ -1,0 +1,13 @@
+import { Notice } from '@/components/ui/Notice';
+
+/** Explains a 409 `stale_revision` after `rebaseForm` has merged the latest version. `message` is the server's. */
+export function ConflictNotice({ message, onDiscard }: { message: string; onDiscard: () => void }) {
+  return (
+    <Notice
+      tone="warning"
+      icon="git-merge-outline"
+      message={`${message} Your edits are still here, on top of the latest version. Check them and save again.`}
+      action={{ label: 'Discard my edits', onPress: onDiscard }}
+    />
+  );
+}
