@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { MAX_ZOOM, MIN_ZOOM } from '@/lib/map/camera';
 import { MARKER_IMAGES } from '@/lib/map/markerImages';
 import type { MapViewProps } from '@/lib/map/types';
+import { transformMapRequest } from './browserOfflineMaps';
 import { composeStyle } from './composeStyle';
 
 // Half of MapLibre Native's 44-point hitbox, less the radius of a marker.
@@ -54,6 +55,7 @@ export function BrowserMapView(props: MapViewProps) {
       attributionControl: false,
       dragRotate: false,
       validateStyle: false,
+      transformRequest: transformMapRequest,
       locale: { 'Map.Title': label },
     });
     map.on('click', (event) => dispatchPress(map, event, getProps()));

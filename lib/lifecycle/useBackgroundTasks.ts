@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
+import { useBookmarkRefresh } from '@/lib/bookmarks/useBookmarkRefresh';
 import { useAutomaticSync } from '@/lib/catalog/useAutomaticSync';
 import { useAutomaticEntitlementCheck } from '@/lib/entitlements/useAutomaticEntitlementCheck';
 import { refreshLocationPermission } from '@/lib/location/locationStore';
 import { watchConnectivity } from '@/lib/network/connectivity';
+import { useBookmarkPacks } from '@/lib/offline/useBookmarkPacks';
 import { useForegroundEffect } from './useForegroundEffect';
 
 /** Runs the checks that keep the app's state current for as long as it is open. */
@@ -11,4 +13,6 @@ export function useBackgroundTasks(): void {
   useForegroundEffect(refreshLocationPermission);
   useAutomaticEntitlementCheck();
   useAutomaticSync();
+  useBookmarkRefresh();
+  useBookmarkPacks();
 }
