@@ -1,9 +1,11 @@
 import { View } from 'react-native';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { Campground } from '@/lib/catalog/types';
 import { formatCount } from '@/lib/format/count';
-import { describeRating } from '@/lib/format/rating';
+import { describeRating, NO_RATINGS_LABEL } from '@/lib/format/rating';
 import { STAR_VALUES } from '@/lib/reviews/reviewForm';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 import { createThemedStyles } from '@/lib/theme/useTheme';
@@ -11,10 +13,21 @@ import { Stars } from './Stars';
 
 const HISTOGRAM_ORDER = [...STAR_VALUES].reverse();
 
-/** The average and the histogram of a campground that has at least one rating. */
+/** The average and the histogram of a campground's ratings. */
 export function RatingOverview({ campground }: { campground: Campground }) {
   const styles = useStyles();
   const { rating, ratingCount, ratingHistogram } = campground;
+  if (ratingCount === 0) {
+    return (
+      <ListRow
+        leading={<IconTile icon="star-outline" />}
+        title={NO_RATINGS_LABEL}
+        titleVariant="headline"
+        subtitle="Stayed here? Tell other riders how it was."
+      />
+    );
+  }
+
   const bars = HISTOGRAM_ORDER.map((stars) => ({ stars, count: ratingHistogram?.[stars - 1] ?? 0 }));
   const histogramLabel = bars.map(({ stars, count }) => `${count} with ${formatCount(stars, 'star')}`).join(', ');
 

@@ -4,18 +4,16 @@ import { StyleSheet } from 'react-native';
 import { ReportReviewSheet } from '@/components/reports/ReportReviewSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import type { Campground } from '@/lib/catalog/types';
 import { formatCount } from '@/lib/format/count';
-import { NO_RATINGS_LABEL } from '@/lib/format/rating';
 import { useOwnReview } from '@/lib/reviews/reviewQueries';
 import { useVisibleReviews } from '@/lib/reviews/reviewerStore';
 import type { Review } from '@/lib/reviews/types';
 import { SPACING } from '@/lib/theme/tokens';
 import { RatingOverview } from './RatingOverview';
 import { ReviewWithAction } from './ReviewWithAction';
+import { WriteReviewButton } from './WriteReviewButton';
 
 /** The rating and the newest reviews of a full-tier campground. They come from the catalog, so they show offline. */
 export function ReviewsSection({ campground }: { campground: Campground }) {
@@ -24,27 +22,12 @@ export function ReviewsSection({ campground }: { campground: Campground }) {
   const reviews = useVisibleReviews(latestReviews);
   const [reportedReview, setReportedReview] = useState<Review | null>(null);
 
-  const writeButton = (
-    <Button
-      variant="text"
-      label={ownReview ? 'Edit your review' : 'Write a review'}
-      onPress={() => router.push(`/campground/${id}/review`)}
-    />
-  );
+  const writeButton = <WriteReviewButton campgroundId={id} hasOwnReview={Boolean(ownReview)} variant="text" />;
 
   return (
     <Section title="Reviews" action={writeButton}>
       <Card layout="rows">
-        {ratingCount > 0 ? (
-          <RatingOverview campground={campground} />
-        ) : (
-          <ListRow
-            leading={<IconTile icon="star-outline" />}
-            title={NO_RATINGS_LABEL}
-            titleVariant="headline"
-            subtitle="Stayed here? Tell other riders how it was."
-          />
-        )}
+        <RatingOverview campground={campground} />
         {reviews.map((review) => (
           <ReviewWithAction
             key={review.id}

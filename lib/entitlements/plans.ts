@@ -5,6 +5,7 @@ interface PlanLabels {
   name: string;
   billing: string;
   terms: string;
+  ownerNote: string;
   formatPurchaseLabel: (price: string) => string;
 }
 
@@ -13,12 +14,14 @@ export const PLANS: Record<PlanKind, PlanLabels> = {
     name: 'Yearly',
     billing: 'Renews each year',
     terms: 'Renews automatically until you cancel.',
+    ownerNote: 'Manage or cancel it in your phone’s subscription settings.',
     formatPurchaseLabel: (price) => `Subscribe for ${price} a year`,
   },
   lifetime: {
     name: 'Lifetime',
     billing: 'Pay once',
     terms: 'One payment. It never expires.',
+    ownerNote: 'On a new phone, tap Restore purchases.',
     formatPurchaseLabel: (price) => `Buy for ${price}`,
   },
 };

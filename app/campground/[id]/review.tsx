@@ -1,0 +1,15 @@
+import { PremiumGate } from '@/components/paywall/PremiumGate';
+import { CampgroundSubscreen } from '@/components/reviews/CampgroundSubscreen';
+import { OwnReviewEditor } from '@/components/reviews/OwnReviewEditor';
+
+export default function OwnReviewScreen() {
+  return (
+    <CampgroundSubscreen title="Your review">
+      {(campground) => (
+        <PremiumGate title="Share your stay" message="Premium members can read and write reviews.">
+          <OwnReviewEditor campground={campground} />
+        </PremiumGate>
+      )}
+    </CampgroundSubscreen>
+  );
+}
