@@ -4,7 +4,7 @@ import { seedSampleCatalog } from '../dev/sample/seed-sample-catalog.js';
 import { readTowns } from '../dev/sample/towns.js';
 import { buildTrails } from '../dev/sample/trails.js';
 import { campgroundInputSchema } from '../src/campgrounds/schemas.js';
-import { normalizePhone } from '../src/http/field-schemas.js';
+import { phoneSchema } from '../src/http/field-schemas.js';
 import { NEARBY_CATEGORIES } from '../src/nearby/schemas.js';
 import { startTestServer } from './support/test-server.js';
 
@@ -41,7 +41,7 @@ it('holds only campgrounds that the editor accepts', () => {
 it('uses only valid phone numbers that are reserved for fiction', () => {
   const phones = [...campgrounds, ...trails].flatMap(({ phone }) => phone ?? []);
 
-  expect(phones.filter((phone) => !/ 555-01\d\d$/.test(normalizePhone(phone) ?? ''))).toEqual([]);
+  expect(phones.filter((phone) => !/ 555-01\d\d$/.test(phoneSchema.parse(phone)))).toEqual([]);
 });
 
 it('links only to example.com', () => {
