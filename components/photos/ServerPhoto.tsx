@@ -21,7 +21,8 @@ export function ServerPhoto({ label = '', style, ...source }: ServerPhotoProps) 
       {uri ? (
         <Image
           source={{ uri }}
-          alt={label}
+          accessible={label !== ''}
+          accessibilityLabel={label}
           recyclingKey={source.photoId}
           cachePolicy="memory"
           transition={DURATION_MS.transition}

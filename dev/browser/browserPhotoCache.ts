@@ -1,19 +1,40 @@
-import type { PhotoCache } from '@/lib/photos/types';
+import { runWithProgressTimeout } from '@/lib/photos/runWithProgressTimeout';
+import type { PhotoCache, PhotoRequest } from '@/lib/photos/types';
 
 const CACHE_NAME = 'photos';
 
+/** One object URL per photo, because a new URL would make a visible image load again. */
+const objectUrlsByKey = new Map<string, string>();
+
+function downloadPhoto({ url, headers }: PhotoRequest): Promise<Blob> {
+  return runWithProgressTimeout(async ({ signal, onProgress }) => {
+    const response = await fetch(url, { headers, signal });
+    if (!response.ok) throw new Error(`GET ${url} responded with status ${response.status}`);
+    const progressStream = new TransformStream({
+      transform(chunk, controller) {
+        onProgress();
+        controller.enqueue(chunk);
+      },
+    });
+    return new Response(response.body?.pipeThrough(progressStream), { headers: response.headers }).blob();
+  });
+}
+
 export const browserPhotoCache: PhotoCache = {
-  async load({ url, headers }) {
+  async load(request) {
+    const knownUrl = objectUrlsByKey.get(request.key);
+    if (knownUrl) return knownUrl;
+
     const cache = await caches.open(CACHE_NAME);
-    let response = await cache.match(url);
-    if (!response) {
-      response = await fetch(url, { headers });
-      if (!response.ok) throw new Error(`GET ${url} responded with status ${response.status}`);
-      await cache.put(url, new Response(await response.clone().blob()));
-    }
-    return URL.createObjectURL(await response.blob());
+    const cachedResponse = await cache.match(request.url);
+    const blob = await (cachedResponse?.blob() ?? downloadPhoto(request));
+    if (!cachedResponse) await cache.put(request.url, new Response(blob));
+    const objectUrl = URL.createObjectURL(blob);
+    objectUrlsByKey.set(request.key, objectUrl);
+    return objectUrl;
   },
   async clear() {
+    objectUrlsByKey.clear();
     await caches.delete(CACHE_NAME);
   },
 };

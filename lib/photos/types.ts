@@ -1,3 +1,7 @@
+import type { ApiSchemas } from '@/lib/api/types';
+
+export type Photo = ApiSchemas['Photo'];
+
 export interface PhotoRequest {
   /** Identifies one size of one photo, and is safe as a file name. */
   key: string;

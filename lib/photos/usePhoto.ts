@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { paths } from '@/lib/api/schema';
 import { getReceiptHeaders } from '@/lib/entitlements/entitlementStore';
+import { PREMIUM_QUERY_KEY } from '@/lib/entitlements/premiumQueryKey';
 import { useServices } from '@/lib/services/ServicesContext';
 
 export interface PhotoSource {
@@ -17,7 +18,7 @@ export interface PhotoSource {
 export function usePhoto({ photoId, size, headers }: PhotoSource, isEnabled = true) {
   const { apiBaseUrl, photoCache } = useServices();
   return useQuery({
-    queryKey: ['photo', photoId, size],
+    queryKey: [PREMIUM_QUERY_KEY, 'photo', photoId, size],
     queryFn: () =>
       photoCache.load({
         key: `${photoId}-${size}.jpg`,

@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import type { Stat } from '@/lib/detail/stats';
+import { SPACING } from '@/lib/theme/tokens';
+import { createThemedStyles } from '@/lib/theme/useTheme';
+
+/** Key figures side by side. Their text scales less than body text, so that three columns fit. */
+export function StatsCard({ stats }: { stats: Stat[] }) {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      {stats.map(({ value, caption, description, color, icon, isPhrase }, index) => (
+        <View
+          key={caption}
+          accessible
+          role="group"
+          aria-label={description}
+          style={[styles.stat, index > 0 && styles.divided]}
+        >
+          <Row gap="xs" style={styles.value}>
+            {icon && <Icon name={icon} size={18} color={color} />}
+            <Text
+              variant={isPhrase ? 'supportStrong' : 'figure'}
+              color={color}
+              align="center"
+              maxFontSizeMultiplier={isPhrase ? 1.3 : 1}
+              style={styles.valueText}
+            >
+              {value}
+            </Text>
+          </Row>
+          <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
+            {caption}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: SPACING.md },
+  stat: { flexGrow: 1, flexShrink: 1, minWidth: 88, paddingHorizontal: SPACING.xs },
+  divided: { borderLeftColor: colors.border, borderLeftWidth: 1 },
+  value: { justifyContent: 'center', minHeight: 34 },
+  valueText: { flexShrink: 1 },
+}));

@@ -1,0 +1,69 @@
+import { expect, findCampground, test } from '../e2e/support/fixtures';
+import { capture } from './capture';
+
+const PREMIUM = { plan: 'yearly' };
+const SUMMER_FRIDAY = new Date('2027-07-02T19:00:00Z');
+
+test('detail for a free user', async ({ page, openApp, apiUrl }) => {
+  const { id } = await findCampground(apiUrl);
+  await openApp(`/campground/${id}`);
+  await expect(page.getByText('The ride')).toBeVisible();
+  await capture(page, 'detail-free', { extraHeight: 1250 });
+
+  await page.getByRole('button', { name: /^Elroy-Sparta.*From the campground/ }).click();
+  await expect(page.getByText(/campgrounds on this trail/)).toBeVisible();
+  await capture(page, 'trail-free', { extraHeight: 600 });
+});
+
+test('detail for a premium user', async ({ page, openApp, apiUrl }) => {
+  const { id } = await findCampground(apiUrl);
+  await page.clock.setSystemTime(SUMMER_FRIDAY);
+  await openApp(`/campground/${id}`, PREMIUM);
+  await expect(page.getByText('Open now')).toBeVisible();
+  await capture(page, 'detail-premium');
+
+  await page.getByRole('heading', { name: 'Hours' }).evaluate((heading) => heading.scrollIntoView());
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, -130);
+  await capture(page, 'detail-premium-scrolled', { extraHeight: 500 });
+
+  await page.getByRole('button', { name: /^Elroy-Sparta.*From the campground/ }).click();
+  await expect(page.getByText(/campgrounds on this trail/)).toBeVisible();
+  await capture(page, 'trail-premium', { extraHeight: 600 });
+});
+
+test('photo viewer', async ({ page, openApp, apiUrl, setOffline }) => {
+  const { id } = await findCampground(apiUrl);
+  await openApp(`/campground/${id}`, PREMIUM);
+  await page.getByRole('button', { name: /^Photo 1 of/ }).click();
+  await expect(page.getByRole('img', { name: /^Photo 1 of/ })).toBeVisible();
+  await capture(page, 'photos');
+
+  await setOffline(true);
+  await page.getByRole('radio', { name: 'Show photo 3' }).click();
+  await expect(page.getByText(/This photo needs a connection/)).toBeVisible();
+  await capture(page, 'photos-offline');
+});
+
+test('detail whose photo and full snapshot fail', async ({ page, openApp, apiUrl }) => {
+  const { id } = await findCampground(apiUrl);
+  await openApp(`/campground/${id}`);
+  await page.getByRole('button', { name: 'Unlock with Premium' }).click();
+  await page.route(`${apiUrl}/catalog*`, (route) => route.abort());
+  await page.route(`${apiUrl}/photos/**`, (route) => route.abort());
+  await page.getByRole('button', { name: /^Subscribe/ }).click();
+  await page.getByRole('button', { name: 'Try again' }).scrollIntoViewIfNeeded();
+  await capture(page, 'detail-premium-failed');
+
+  await page.unroute(`${apiUrl}/catalog*`);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await page.getByRole('button', { name: /^Photo 1 of/ }).scrollIntoViewIfNeeded();
+  await expect(page.getByText(/Photo didn’t load/)).toBeVisible();
+  await capture(page, 'detail-photo-failed');
+});
+
+test('detail of an unknown id', async ({ page, openApp }) => {
+  await openApp('/campground/unknown');
+  await expect(page.getByText('This campground isn’t listed')).toBeVisible();
+  await capture(page, 'detail-not-listed');
+});
