@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HookupGuideSheet } from '@/components/campground/HookupGuideSheet';
+import { OfflineIndicator } from '@/components/offline/OfflineIndicator';
 import { SearchButton } from '@/components/search/SearchButton';
 import { Row } from '@/components/ui/Row';
 import { setSectionOpen } from '@/lib/filters/sectionStore';
@@ -26,6 +27,7 @@ export function BrowseHeader({ isFloating = false }: { isFloating?: boolean }) {
         <FiltersButton isFloating={isFloating} onPress={() => setIsFiltersOpen(true)} />
       </Row>
       <FilterChips onTrailLengthPress={openTrailFilters} onGuidePress={() => setIsGuideOpen(true)} />
+      <OfflineIndicator />
       <FiltersSheet isOpen={isFiltersOpen} onClose={() => setIsFiltersOpen(false)} />
       <HookupGuideSheet isOpen={isGuideOpen} onClose={() => setIsGuideOpen(false)} />
     </View>
