@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
@@ -31,6 +32,15 @@ const FULL_HEIGHT_PROPS = { enableDynamicSizing: false, snapPoints: ['100%'] };
 
 function Backdrop(props: BottomSheetBackdropProps) {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel="Close sheet" />;
+}
+
+// The library's own background and handle present themselves to screen readers as sliders that do nothing.
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
 }
 
 /** Drives the modal's imperative API from `isOpen`. */
@@ -88,12 +98,14 @@ export function Sheet({ isOpen, onClose, title, children, footer, isContentDragg
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior="push"
       topInset={insets.top + SPACING.lg}
       enableContentPanningGesture={isContentDraggable}
       backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       onDismiss={handleDismiss}
       {...(footer ? FULL_HEIGHT_PROPS : undefined)}
     >
@@ -116,8 +128,15 @@ export function Sheet({ isOpen, onClose, title, children, footer, isContentDragg
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  background: { backgroundColor: colors.surface, borderRadius: RADIUS.sheet },
-  handle: { backgroundColor: colors.border, width: 40 },
+  background: { backgroundColor: colors.surface, borderRadius: RADIUS.sheet, pointerEvents: 'none' },
+  handle: {
+    alignSelf: 'center',
+    backgroundColor: colors.border,
+    borderRadius: RADIUS.pill,
+    height: 4,
+    margin: 10,
+    width: 40,
+  },
   content: { gap: SPACING.md, paddingHorizontal: GUTTER },
   title: { flex: 1 },
   fullHeight: { flex: 1 },
