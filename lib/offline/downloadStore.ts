@@ -12,9 +12,7 @@ export const CATALOG_SAVE_FAILED_MESSAGE =
 const MAP_FAILED_MESSAGE = 'The map download stopped. Check your signal and storage, then try again.';
 
 type DownloadState =
-  | { phase: 'idle' }
-  | { phase: 'catalog' | 'maps'; controller: AbortController }
-  | { phase: 'failed'; message: string };
+  { phase: 'idle' } | { phase: 'catalog' | 'maps'; controller: AbortController } | { phase: 'failed'; message: string };
 
 /** The progress of "Download for offline". It continues while the user leaves Settings. */
 export const useDownloadStore = create<{ download: DownloadState }>(() => ({ download: { phase: 'idle' } }));

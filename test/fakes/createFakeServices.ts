@@ -2,10 +2,10 @@ import { NativeMapView } from '@/components/map/NativeMapView';
 import { createFakeEntitlements } from '@/dev/createFakeEntitlements';
 import type { PhotoRequest } from '@/lib/photos/types';
 import type { Services } from '@/lib/services/types';
-import { connection } from '../mocks/netInfo';
 import type { FakeApi } from './createFakeApi';
 import { createFakeOfflineMaps } from './createFakeOfflineMaps';
 import { createFakeUploader } from './createFakeUploader';
+import { connection } from '../mocks/netInfo';
 
 function createFakePhotoCache() {
   const cachedKeys = new Set<string>();
