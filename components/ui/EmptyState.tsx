@@ -1,11 +1,11 @@
-import { Image } from 'expo-image';
 import { View } from 'react-native';
 import type { IconName } from '@/lib/theme/icons';
-import { ILLUSTRATIONS, type IllustrationName } from '@/lib/theme/illustrations';
+import type { IllustrationName } from '@/lib/theme/illustrations';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 import { createThemedStyles } from '@/lib/theme/useTheme';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { Illustration } from './Illustration';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -22,7 +22,7 @@ export function EmptyState({ title, message, illustration, icon, action }: Empty
   const styles = useStyles();
   return (
     <View aria-live="polite" style={styles.container}>
-      {illustration && <Image source={ILLUSTRATIONS[illustration]} alt="" style={styles.illustration} />}
+      {illustration && <Illustration name={illustration} style={styles.illustration} />}
       {icon && (
         <View style={styles.iconCircle}>
           <Icon name={icon} size={28} color="accent" />

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Asset } from 'expo-asset';
 import { Map as MapLibreMap, type GeoJSONSource, type MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef } from 'react';
@@ -69,10 +70,15 @@ export function BrowserMapView(props: MapViewProps) {
         if (mapRef.current === map && !map.hasImage(name)) map.addImage(name, image);
       }
     });
+    // MapLibre Native retries failed requests on reconnect, and maplibre-gl does not.
+    const unsubscribe = onlineManager.subscribe((isOnline) => {
+      if (isOnline) map.setStyle(composeStyle(getProps()), { diff: false, validate: false });
+    });
     // End-to-end tests find markers through the container's `map` property.
     Object.assign(container, { map });
     mapRef.current = map;
     return () => {
+      unsubscribe();
       mapRef.current = null;
       drawnPartsRef.current = [];
       map.remove();
@@ -95,7 +101,9 @@ export function BrowserMapView(props: MapViewProps) {
   }, [mapStyle, sources]);
 
   useEffect(() => {
-    mapRef.current?.easeTo({ ...camera, duration: cameraDurationMs });
+    // A hidden map has no size, so an animation would aim at the wrong point.
+    const isHidden = containerRef.current?.offsetParent === null;
+    mapRef.current?.easeTo({ ...camera, duration: isHidden ? 0 : cameraDurationMs });
   }, [camera, cameraDurationMs]);
 
   return <div ref={containerRef} style={{ position: 'absolute', inset: 0, overflow: 'hidden' }} />;

@@ -20,6 +20,13 @@ export class ApiError extends Error {
   }
 }
 
+/** Creates the error of a request that got no response. */
+export function createConnectionError(isTimeout: boolean): ApiError {
+  return isTimeout
+    ? new ApiError(0, { code: 'timeout', message: 'That took too long. Check your signal and try again.' })
+    : new ApiError(0, { code: 'network', message: 'Can’t reach Rackless. Check your signal and try again.' });
+}
+
 export const GENERIC_ERROR_MESSAGE = 'Something went wrong. Try again in a moment.';
 
 /** Returns the text to show the user for `error`. */

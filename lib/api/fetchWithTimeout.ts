@@ -1,4 +1,4 @@
-import { ApiError } from './ApiError';
+import { createConnectionError } from './ApiError';
 
 export const DEFAULT_TIMEOUT_MS = 10_000;
 
@@ -36,9 +36,7 @@ export async function fetchWithTimeout(send: typeof fetch, request: Request, tim
     return new Response(text || null, { status: response.status });
   } catch {
     // expo/fetch throws the same error type for an abort and for a network failure.
-    throw controller.signal.aborted
-      ? new ApiError(0, { code: 'timeout', message: 'That took too long. Check your signal and try again.' })
-      : new ApiError(0, { code: 'network', message: 'Can’t reach Rackless. Check your signal and try again.' });
+    throw createConnectionError(controller.signal.aborted);
   } finally {
     clearTimeout(timer);
   }

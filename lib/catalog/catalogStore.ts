@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { createTaskQueue } from '@/lib/storage/createTaskQueue';
 import { buildCatalogIndex } from './buildCatalogIndex';
 import { readCatalogCache, writeCatalogCache } from './catalogCache';
 import type { Catalog, CatalogEntry, CatalogIndex } from './types';
@@ -44,16 +45,15 @@ export async function loadCachedCatalog(): Promise<void> {
   if (catalog) setCatalog(catalog);
 }
 
-let lastWrite = Promise.resolve();
+const enqueueWrite = createTaskQueue();
 
 /** Shows `catalog` at once, then caches it. A storage failure sets `hasSaveFailed` instead of rejecting. */
-export function replaceCatalog(catalog: Catalog): Promise<void> {
+export async function replaceCatalog(catalog: Catalog): Promise<void> {
   setCatalog(catalog);
-  lastWrite = lastWrite
-    .then(() => writeCatalogCache(catalog))
-    .then(
-      () => useCatalogStore.setState({ hasSaveFailed: false }),
-      () => useCatalogStore.setState({ hasSaveFailed: true }),
-    );
-  return lastWrite;
+  try {
+    await enqueueWrite(() => writeCatalogCache(catalog));
+    useCatalogStore.setState({ hasSaveFailed: false });
+  } catch {
+    useCatalogStore.setState({ hasSaveFailed: true });
+  }
 }

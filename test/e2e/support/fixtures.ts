@@ -4,7 +4,7 @@ import { startApiServer } from './startApiServer';
 /** Messages from the browser and from libraries' web builds, which no phone shows. */
 const IGNORED_CONSOLE_MESSAGES = [
   /GPU stall|GL Driver Message|software WebGL/,
-  /Failed to load resource/,
+  /Failed to load resource|Unable to load glyph range/,
   /props\.pointerEvents is deprecated/,
   /"shadow\*" style props are deprecated/,
   /Reduced motion setting is enabled/,
