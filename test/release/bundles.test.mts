@@ -33,6 +33,9 @@ for (const platform of ['ios', 'android']) {
   test(`the ${platform} bundle contains no dev, test, server or browser map code`, () => {
     const forbiddenPattern = /^(dev|test|server)\/|__tests__|node_modules\/(maplibre-gl|react-native-web)\//;
 
-    assert.deepEqual(listBundledFiles(platform).filter((file) => forbiddenPattern.test(file)), []);
+    assert.deepEqual(
+      listBundledFiles(platform).filter((file) => forbiddenPattern.test(file)),
+      [],
+    );
   });
 }

@@ -43,12 +43,17 @@ test('iOS says what it uses the location for', () => {
 });
 
 test('iOS asks only for the permissions that the app uses', () => {
-  assert.deepEqual(readInfoPlist().match(/NS\w+UsageDescription/g).sort(), [
-    // Development builds find Metro with this one. expo-dev-client's build phase strips it from release builds.
-    'NSLocalNetworkUsageDescription',
-    'NSLocationWhenInUseUsageDescription',
-    'NSPhotoLibraryUsageDescription',
-  ]);
+  assert.deepEqual(
+    readInfoPlist()
+      .match(/NS\w+UsageDescription/g)
+      .sort(),
+    [
+      // Development builds find Metro with this one. expo-dev-client's build phase strips it from release builds.
+      'NSLocalNetworkUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ],
+  );
 });
 
 test('Android asks only for the permissions that the app uses', () => {

@@ -1,21 +1,10 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { PlaywrightTestConfig } from '@playwright/test';
+import { findChromium } from '@/scripts/findChromium';
 
 export const PROJECT_ROOT = path.resolve(__dirname, '../../..');
 
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8082);
-
-export function findChromium() {
-  const candidates = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory) =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(directory, name)),
-    );
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
-  if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return executablePath;
-}
 
 /** Runs the dev entry in a phone-sized Chromium. A preview that already runs on PREVIEW_PORT is reused. */
 export const PREVIEW_CONFIG: PlaywrightTestConfig = {
