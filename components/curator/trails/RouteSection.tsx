@@ -1,0 +1,84 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { UploadErrorNotice } from '@/components/curator/uploads/UploadErrorNotice';
+import { UploadProgress } from '@/components/curator/uploads/UploadProgress';
+import { MapPreview } from '@/components/map/MapPreview';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import type { CuratorTrail } from '@/lib/curator/trails/types';
+import { MAX_ROUTE_MEGABYTES, useTrailRoute } from '@/lib/curator/trails/useTrailRoute';
+import { calculateBounds } from '@/lib/map/geometry';
+import { buildTrailSource } from '@/lib/map/sources/trailSource';
+import { SPACING } from '@/lib/theme/tokens';
+import { useTheme } from '@/lib/theme/useTheme';
+import { decodeRoute } from '@/lib/trails/decodeRoute';
+import { RouteLengthNotice } from './RouteLengthNotice';
+
+const MAX_PREVIEW_ZOOM = 13;
+
+function RoutePreview({ routePolylines }: Pick<CuratorTrail, 'routePolylines'>) {
+  const { scheme } = useTheme();
+  const sources = useMemo(() => [buildTrailSource([{ routePolylines }], scheme)], [routePolylines, scheme]);
+  const bounds = calculateBounds(decodeRoute({ routePolylines }).flat());
+  return <MapPreview label="Trail route" bounds={bounds} sources={sources} maxZoom={MAX_PREVIEW_ZOOM} />;
+}
+
+interface RouteSectionProps {
+  trail: CuratorTrail | null;
+  runWithSavedTrail: (action: (savedTrail: CuratorTrail) => void) => void;
+}
+
+export function RouteSection({ trail, runWithSavedTrail }: RouteSectionProps) {
+  const route = useTrailRoute();
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const hasRoute = trail !== null && trail.routePolylines.length > 0;
+  const removeButton = (
+    <Button
+      label="Remove"
+      aria-label="Remove route"
+      variant="text"
+      isLoading={route.isRemoving}
+      onPress={() => setIsConfirmingRemoval(true)}
+    />
+  );
+
+  return (
+    <Section title="Route" action={hasRoute && removeButton}>
+      <Card layout="rows">
+        {hasRoute && <RoutePreview routePolylines={trail.routePolylines} />}
+        {route.uploadFraction === null ? (
+          <ListRow
+            title={hasRoute ? 'Replace route' : 'Add a route'}
+            titleVariant="headline"
+            subtitle={`The line on the map, from a GPX or GeoJSON file up to ${MAX_ROUTE_MEGABYTES} MB`}
+            leading={<IconTile icon="cloud-upload-outline" tone="accent" />}
+            onPress={() => runWithSavedTrail(route.chooseRouteFile)}
+          />
+        ) : (
+          <View style={styles.progress}>
+            <UploadProgress fraction={route.uploadFraction} processingLabel="Reading the route…" />
+          </View>
+        )}
+      </Card>
+      {route.uploadError && <UploadErrorNotice error={route.uploadError} onRetry={route.retryUpload} />}
+      {route.routeLengthMiles !== undefined && <RouteLengthNotice routeLengthMiles={route.routeLengthMiles} />}
+      <ConfirmSheet
+        isOpen={isConfirmingRemoval}
+        title="Remove this route?"
+        message="The map will no longer draw this trail. Its length and links stay."
+        confirmLabel="Remove from map"
+        isDestructive
+        onConfirm={() => trail && route.removeRoute(trail.id)}
+        onClose={() => setIsConfirmingRemoval(false)}
+      />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { padding: SPACING.lg },
+});

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { describeTrail } from '@/lib/curator/trails/describeTrail';
+import type { Coordinates, CuratorTrail } from '@/lib/curator/trails/types';
+import { useTrailsById } from '@/lib/curator/trails/useTrailsById';
+import { useUnits } from '@/lib/preferences/preferencesStore';
+import { SPACING } from '@/lib/theme/tokens';
+import { ConnectedLength } from './ConnectedLength';
+import { TrailChooser } from './TrailChooser';
+
+interface TrailPickerFieldProps {
+  trailIds: string[];
+  onChange: (trailIds: string[]) => void;
+  /** The campground's position, which orders the offered trails. */
+  near: Coordinates | null;
+}
+
+/** The trails that a campground reaches directly. */
+export function TrailPickerField({ trailIds, onChange, near }: TrailPickerFieldProps) {
+  const units = useUnits();
+  const [isAddingAnother, setIsAddingAnother] = useState(false);
+  // A trail that was just created reaches the catalog only with the next sync.
+  const [chosenTrails, setChosenTrails] = useState<CuratorTrail[]>([]);
+  const trailsById = useTrailsById(chosenTrails);
+
+  function addTrail(trail: CuratorTrail) {
+    setChosenTrails([...chosenTrails, trail]);
+    setIsAddingAnother(false);
+    onChange([...trailIds, trail.id]);
+  }
+
+  function renderRow(id: string) {
+    const trail = trailsById.get(id);
+    const name = trail?.name ?? 'Unknown trail';
+    const removeTrail = () => onChange(trailIds.filter((trailId) => trailId !== id));
+    return (
+      <ListRow
+        key={id}
+        title={name}
+        titleVariant="headline"
+        subtitle={trail ? describeTrail(trail, units) : 'Not synced yet, or deleted'}
+        leading={<IconTile icon="bicycle" tone="accent" />}
+        trailing={<IconButton icon="close" label={`Remove ${name}`} color="textMuted" onPress={removeTrail} />}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.field}>
+      {trailIds.length > 0 && (
+        <Card layout="rows">
+          <View style={styles.total}>
+            <ConnectedLength trailIds={trailIds} trailsById={trailsById} />
+          </View>
+          {trailIds.map(renderRow)}
+          {!isAddingAnother && (
+            <ListRow
+              title="Add another trail"
+              titleVariant="headline"
+              titleColor="accent"
+              leading={<Icon name="add" color="accent" />}
+              onPress={() => setIsAddingAnother(true)}
+            />
+          )}
+        </Card>
+      )}
+      {(trailIds.length === 0 || isAddingAnother) && (
+        <TrailChooser excludedIds={trailIds} near={near} onChoose={addTrail} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.sm },
+  total: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});
