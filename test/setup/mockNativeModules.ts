@@ -12,7 +12,7 @@ jest.mock('@maplibre/maplibre-react-native', () => require('../mocks/mapLibre'))
 jest.mock('@gorhom/bottom-sheet', () => require('../mocks/bottomSheet'));
 jest.mock('expo-location', () => require('../mocks/location'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-jest.mock('expo-haptics');
+jest.mock('expo-haptics', () => ({ ImpactFeedbackStyle: { Light: 'light' }, impactAsync: jest.fn(async () => {}) }));
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.mock('zustand', () => require('../mocks/zustand'));
 
