@@ -1,15 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadError } from '@/components/ui/LoadError';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { getErrorMessage } from '@/lib/api/ApiError';
-import { GUTTER, RADIUS, SPACING } from '@/lib/theme/tokens';
-import { createThemedStyles } from '@/lib/theme/useTheme';
+import { GUTTER, SPACING } from '@/lib/theme/tokens';
+import { CardListRow } from './CardListRow';
 
 interface PagedListProps<Item> {
   /** A plural noun, as in "Couldn’t load campgrounds". */
@@ -25,7 +25,6 @@ const ROW_HEIGHT = 64;
 /** The rows of an infinite query in one card, with its loading, empty and error states and pull-to-refresh. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
   const { itemsName, query, items, renderRow, emptyState } = props;
-  const styles = useStyles();
   const [isRefreshing, setIsRefreshing] = useState(false);
   // A write between two page requests shifts the offsets, so a row can arrive twice.
   const rows = [...new Map(items.map((item) => [item.id, item])).values()];
@@ -73,9 +72,9 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
         onRefresh={refreshRows}
         onEndReached={loadNextPage}
         renderItem={({ item, index }) => (
-          <View style={[styles.row, index === 0 && styles.firstRow, index === rows.length - 1 && styles.lastRow]}>
+          <CardListRow isFirst={index === 0} isLast={index === rows.length - 1}>
             {renderRow(item)}
-          </View>
+          </CardListRow>
         )}
         ListFooterComponent={
           query.isFetchingNextPage ? <Skeleton label={`Loading more ${itemsName}`} height={ROW_HEIGHT} /> : null
@@ -86,11 +85,8 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.lg, paddingHorizontal: GUTTER, paddingTop: SPACING.sm },
   notice: { paddingHorizontal: GUTTER, paddingTop: SPACING.sm },
-  row: { backgroundColor: colors.surface, borderColor: colors.border, borderTopWidth: 0, borderWidth: 1 },
-  firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card, borderTopWidth: 1 },
-  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   footer: { paddingTop: SPACING.md },
-}));
+});

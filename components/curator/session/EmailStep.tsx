@@ -1,17 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Image } from 'expo-image';
 import { FormProvider, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { FormTextField } from '@/components/curator/forms/FormTextField';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
+import { Illustration } from '@/components/ui/Illustration';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { getErrorMessage } from '@/lib/api/ApiError';
 import { useRequestCode } from '@/lib/curator/session/useSignIn';
-import { ILLUSTRATIONS } from '@/lib/theme/illustrations';
 import { RADIUS } from '@/lib/theme/tokens';
 
 const emailFormSchema = z.object({ email: z.string().trim().check(z.email('Enter a valid email address.')) });
@@ -36,7 +35,7 @@ export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }: EmailS
   return (
     <FormProvider {...form}>
       <ScreenScrollView>
-        <Image source={ILLUSTRATIONS[isSessionExpired ? 'night' : 'river']} alt="" style={styles.illustration} />
+        <Illustration name={isSessionExpired ? 'night' : 'river'} style={styles.illustration} />
         <Section title={isSessionExpired ? 'Your session ended' : 'Keep the catalog rolling'}>
           <Text color="textSecondary">
             {isSessionExpired

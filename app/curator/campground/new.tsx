@@ -1,0 +1,5 @@
+import { CampgroundEditor } from '@/components/curator/editor/CampgroundEditor';
+
+export default function NewCampgroundScreen() {
+  return <CampgroundEditor />;
+}
