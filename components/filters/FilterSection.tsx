@@ -45,7 +45,7 @@ export function FilterSection({ id, title, summary, children }: FilterSectionPro
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md, paddingVertical: 10 },
+  header: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
   labels: { flex: 1, gap: 1 },
-  content: { gap: SPACING.sm, paddingBottom: SPACING.md },
+  content: { gap: SPACING.md, paddingBottom: SPACING.lg },
 });

@@ -54,5 +54,5 @@ export function HookupOptions({ value, onChange }: { value: Hookup[]; onChange: 
 const useStyles = createThemedStyles((colors) => ({
   options: { flexDirection: 'row', gap: SPACING.sm },
   option: { borderColor: colors.border, borderRadius: RADIUS.button, borderWidth: 1.5, flex: 1, padding: 10 },
-  icons: { justifyContent: 'space-between', marginBottom: SPACING.xs },
+  icons: { height: 22, justifyContent: 'space-between', marginBottom: SPACING.xs },
 }));

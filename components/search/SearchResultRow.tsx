@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Text as NativeText, StyleSheet, View } from 'react-native';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -6,6 +6,7 @@ import { joinDetails } from '@/lib/format/joinDetails';
 import type { SearchResult } from '@/lib/search/searchResults';
 import { splitByMatch } from '@/lib/search/splitByMatch';
 import { SPACING } from '@/lib/theme/tokens';
+import { TYPOGRAPHY } from '@/lib/theme/typography';
 import { useTheme } from '@/lib/theme/useTheme';
 
 interface SearchResultRowProps {
@@ -31,9 +32,9 @@ export function SearchResultRow({ result, query, isLoading, onPress }: SearchRes
         <Text variant="bodyLarge">
           {splitByMatch(title, query).map(({ text, isMatch }, index) =>
             isMatch ? (
-              <Text key={index} variant="headline">
+              <NativeText key={index} style={styles.match}>
                 {text}
-              </Text>
+              </NativeText>
             ) : (
               text
             ),
@@ -50,5 +51,6 @@ export function SearchResultRow({ result, query, isLoading, onPress }: SearchRes
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.sm },
+  match: { fontFamily: TYPOGRAPHY.headline.fontFamily },
   labels: { flex: 1, gap: 2 },
 });

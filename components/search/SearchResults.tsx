@@ -3,10 +3,9 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { useCatalogIndex } from '@/lib/catalog/catalogStore';
-import { useUnits } from '@/lib/preferences/preferencesStore';
 import { buildCampgroundResult, buildPlaceResult, buildTrailResult, toPlaceTarget } from '@/lib/search/searchResults';
 import type { SearchTargetOpener } from '@/lib/search/useOpenSearchTarget';
+import { useResultContext } from '@/lib/search/useResultContext';
 import type { Search } from '@/lib/search/useSearch';
 import { NameSearchNotice } from './NameSearchNotice';
 import { SearchResultList } from './SearchResultList';
@@ -16,11 +15,10 @@ const SKELETON_ROW_HEIGHT = 44;
 
 /** The matches for a query, grouped as Campgrounds, Trails and Places. */
 export function SearchResults({ search, opener }: { search: Search; opener: SearchTargetOpener }) {
-  const index = useCatalogIndex();
-  const units = useUnits();
+  const context = useResultContext();
   const { query, names, places, isOnline, retry } = search;
-  const campgroundResults = names.campgrounds.map((campground) => buildCampgroundResult(campground, index, units));
-  const trailResults = names.trails.map((trail) => buildTrailResult(trail, index, units));
+  const campgroundResults = names.campgrounds.map((campground) => buildCampgroundResult(campground, context));
+  const trailResults = names.trails.map((trail) => buildTrailResult(trail, context));
   const placeResults = places.results.map(toPlaceTarget).map(buildPlaceResult);
   const hasPlacesSection = placeResults.length > 0 || places.isPending || places.isUnavailable;
 

@@ -2,29 +2,27 @@ import { useMemo } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useCatalogIndex } from '@/lib/catalog/catalogStore';
-import { useUnits } from '@/lib/preferences/preferencesStore';
 import { clearRecentSearches, useRecentSearchStore } from '@/lib/search/recentSearchStore';
 import { buildRecentResult, buildTrailResult } from '@/lib/search/searchResults';
 import type { SearchTargetOpener } from '@/lib/search/useOpenSearchTarget';
+import { useResultContext } from '@/lib/search/useResultContext';
 import { SearchResultList } from './SearchResultList';
 
 const LONGEST_TRAIL_COUNT = 5;
 
 /** What the Search screen offers before there is a query: recent searches and the catalog's longest trails. */
 export function SearchSuggestions({ opener }: { opener: SearchTargetOpener }) {
-  const index = useCatalogIndex();
-  const units = useUnits();
+  const context = useResultContext();
   const recentResults = useRecentSearchStore((state) => state.targets).flatMap(
-    (target) => buildRecentResult(target, index, units) ?? [],
+    (target) => buildRecentResult(target, context) ?? [],
   );
   const longestTrailResults = useMemo(
     () =>
-      [...index.reachableTrails]
+      [...context.index.reachableTrails]
         .sort((first, second) => second.lengthMiles - first.lengthMiles)
         .slice(0, LONGEST_TRAIL_COUNT)
-        .map((trail) => buildTrailResult(trail, index, units)),
-    [index, units],
+        .map((trail) => buildTrailResult(trail, context)),
+    [context],
   );
 
   return (

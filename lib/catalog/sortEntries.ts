@@ -1,4 +1,5 @@
 import type { LngLat } from '@/lib/map/types';
+import { normalizeText } from '@/lib/search/normalizeText';
 import type { CatalogEntry } from './types';
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -24,10 +25,5 @@ export function sortByDistance(entries: CatalogEntry[], [originLon, originLat]: 
 
 /** Sorts accented letters with their base letters. `localeCompare` is a native call per comparison on Hermes. */
 export function sortByName(entries: CatalogEntry[]): CatalogEntry[] {
-  return sortByKey(entries, ({ campground }) =>
-    campground.name
-      .normalize('NFD')
-      .replace(/[\u0300-\u036f]/g, '')
-      .toLowerCase(),
-  );
+  return sortByKey(entries, ({ campground }) => normalizeText(campground.name));
 }

@@ -2,38 +2,55 @@ import MiniSearch, { type SearchOptions } from 'minisearch';
 import { splitWords } from './normalizeText';
 
 /** Few enough that indexing one chunk fits between two frames. */
-export const INDEX_CHUNK_SIZE = 50;
-const MIN_FUZZY_WORD_LENGTH = 4;
+const INDEX_CHUNK_SIZE = 50;
+const MIN_SELECTIVE_WORD_LENGTH = 3;
+/** Each occurs in a large share of names, and the time of an index lookup grows with its number of matches. */
+const COMMON_WORDS = ['campground', 'park', 'resort', 'state', 'trail'];
 
-interface NameDocument {
+/** `name` and `location` hold normalized words, with a space before each. */
+interface NameDocument<Item> {
   id: number;
+  item: Item;
   name: string;
+  location: string;
   /** The name without spaces, so that "lake view" and "lakeview" find each other. */
   joinedName: string;
-  location: string;
 }
+
+type FindDocuments<Item> = (text: string, options: SearchOptions) => NameDocument<Item>[];
 
 export type NameSearch<Item> = (query: string, limit: number) => Item[];
 
-function getEditDistance(word: string): number {
-  return word.length < MIN_FUZZY_WORD_LENGTH ? 0 : Math.min(2, Math.floor(word.length / 3));
+function isSelective(word: string): boolean {
+  return word.length >= MIN_SELECTIVE_WORD_LENGTH && !COMMON_WORDS.some((commonWord) => commonWord.startsWith(word));
 }
 
-function findIds(index: MiniSearch<NameDocument>, query: string, limit: number): number[] {
-  const ids = new Set<number>();
-  function addMatches(text: string, options: SearchOptions) {
-    if (ids.size >= limit) return;
-    index
-      .search(text, options)
-      .slice(0, limit)
-      .forEach((match) => ids.add(match.id));
-  }
+function getEditDistance(word: string): number {
+  if (word.length < 4) return 0;
+  return word.length < 6 ? 1 : 2;
+}
 
-  addMatches(splitWords(query).join(''), { fields: ['joinedName'] });
-  addMatches(query, { fields: ['name'] });
-  addMatches(query, { fields: ['name', 'location'] });
-  if (ids.size === 0) addMatches(query, { fields: ['name', 'location'], fuzzy: getEditDistance });
-  return [...ids].slice(0, limit);
+/** Looks up one word of `words` and checks the others on its matches. Matches in the name come first. */
+function findByWords<Item>(findDocuments: FindDocuments<Item>, words: string[]): NameDocument<Item>[] {
+  const longestFirst = [...words].sort((first, second) => second.length - first.length);
+  const lookupWord = longestFirst.find(isSelective) ?? longestFirst[0] ?? '';
+  const wordStarts = words.map((word) => ` ${word}`);
+  const hasEveryWord = (text: string) => wordStarts.every((wordStart) => text.includes(wordStart));
+
+  const documents = findDocuments(lookupWord, { fields: ['name', 'location'] }).filter(({ name, location }) =>
+    hasEveryWord(name + location),
+  );
+  return [...documents.filter(({ name }) => hasEveryWord(name)), ...documents];
+}
+
+function rankDocuments<Item>(findDocuments: FindDocuments<Item>, query: string, limit: number): NameDocument<Item>[] {
+  const words = splitWords(query);
+  const prefixMatches = findDocuments(words.join(''), { fields: ['joinedName'] });
+  if (prefixMatches.length >= limit) return prefixMatches;
+
+  const matches = [...new Set([...prefixMatches, ...findByWords(findDocuments, words)])];
+  if (matches.length > 0) return matches;
+  return findDocuments(words.filter(isSelective).join(' '), { fields: ['name', 'location'], fuzzy: getEditDistance });
 }
 
 /**
@@ -44,21 +61,26 @@ export async function buildNameSearch<Item extends { name: string }>(
   items: Item[],
   getLocation: (item: Item) => string = () => '',
 ): Promise<NameSearch<Item>> {
-  const index = new MiniSearch<NameDocument>({
+  const documents: NameDocument<Item>[] = [];
+  const index = new MiniSearch<NameDocument<Item>>({
     fields: ['name', 'joinedName', 'location'],
-    tokenize: splitWords,
+    tokenize: (text) => text.split(' '),
     searchOptions: { prefix: true, combineWith: 'AND' },
   });
-  for (let start = 0; start < items.length; start += INDEX_CHUNK_SIZE) {
-    await new Promise((resolve) => setTimeout(resolve));
-    index.addAll(
-      items.slice(start, start + INDEX_CHUNK_SIZE).map((item, offset) => ({
-        id: start + offset,
-        name: item.name,
-        joinedName: splitWords(item.name).join(''),
-        location: getLocation(item),
-      })),
-    );
+
+  for (const [id, item] of items.entries()) {
+    if (id % INDEX_CHUNK_SIZE === 0) await new Promise((resolve) => setTimeout(resolve));
+    const nameWords = splitWords(item.name);
+    const location = ` ${splitWords(getLocation(item)).join(' ')}`;
+    const document = { id, item, name: ` ${nameWords.join(' ')}`, joinedName: nameWords.join(''), location };
+    documents.push(document);
+    index.add(document);
   }
-  return (query, limit) => findIds(index, query, limit).flatMap((id) => items[id] ?? []);
+
+  const findDocuments: FindDocuments<Item> = (text, options) =>
+    index.search(text, options).flatMap((match) => documents[match.id] ?? []);
+  return (query, limit) =>
+    rankDocuments(findDocuments, query, limit)
+      .slice(0, limit)
+      .map((document) => document.item);
 }

@@ -23,11 +23,21 @@ export interface SearchResult {
   tone?: Tone;
 }
 
+/** What the rows show beyond a record's own fields. */
+export interface ResultContext {
+  index: CatalogIndex;
+  campgroundCountsByTrailId: Map<string, number>;
+  units: Units;
+}
+
+/** Keeps a figure and its unit on one line. */
+const preventWrapping = (text: string) => text.replaceAll(' ', '\u00a0');
+
 /** A campground that is not cached yet has no connected length. */
-export function buildCampgroundResult(campground: Campground, index: CatalogIndex, units: Units): SearchResult {
+export function buildCampgroundResult(campground: Campground, { index, units }: ResultContext): SearchResult {
   const { label, icon, tone } = HOOKUPS[campground.hookup];
   const entry = index.entriesById.get(campground.id);
-  const length = entry && `~${formatDistanceValue(entry.connectedMiles, units)} trail ${units}`;
+  const length = entry && preventWrapping(`~${formatDistanceValue(entry.connectedMiles, units)} trail ${units}`);
   return {
     target: { type: 'campground', id: campground.id },
     title: campground.name,
@@ -37,15 +47,15 @@ export function buildCampgroundResult(campground: Campground, index: CatalogInde
   };
 }
 
-export function buildTrailResult(trail: Trail, index: CatalogIndex, units: Units): SearchResult {
-  const campgroundCount = index.entries.filter(({ campground }) => campground.trailIds.includes(trail.id)).length;
+export function buildTrailResult(trail: Trail, { campgroundCountsByTrailId, units }: ResultContext): SearchResult {
+  const campgroundCount = campgroundCountsByTrailId.get(trail.id) ?? 0;
   return {
     target: { type: 'trail', id: trail.id },
     title: trail.name,
     subtitle: joinDetails([
       formatDistance(trail.lengthMiles, units),
       SURFACE_LABELS[trail.surface],
-      campgroundCount > 0 && formatCount(campgroundCount, 'campground'),
+      campgroundCount > 0 && preventWrapping(formatCount(campgroundCount, 'campground')),
     ]),
     icon: 'bicycle',
   };
@@ -73,12 +83,12 @@ export function buildPlaceResult(target: PlaceTarget): SearchResult {
 }
 
 /** Returns null for a campground or a trail that has left the catalog. */
-export function buildRecentResult(target: SearchTarget, index: CatalogIndex, units: Units): SearchResult | null {
+export function buildRecentResult(target: SearchTarget, context: ResultContext): SearchResult | null {
   if (target.type === 'place') return buildPlaceResult(target);
   if (target.type === 'trail') {
-    const trail = index.trailsById.get(target.id);
-    return trail ? buildTrailResult(trail, index, units) : null;
+    const trail = context.index.trailsById.get(target.id);
+    return trail ? buildTrailResult(trail, context) : null;
   }
-  const entry = index.entriesById.get(target.id);
-  return entry ? buildCampgroundResult(entry.campground, index, units) : null;
+  const entry = context.index.entriesById.get(target.id);
+  return entry ? buildCampgroundResult(entry.campground, context) : null;
 }
