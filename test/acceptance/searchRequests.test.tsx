@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { buildCampground } from '../factories/catalog';
-import { advanceTime, createTestApp, setOnline } from '../support/createTestApp';
+import { setConnected } from '../mocks/netInfo';
+import { advanceTime, launchApp, setOnline } from '../support/createTestApp';
 import { press } from '../support/press';
 import { lakeview, launchSearch, queryResult, searchFor, typeQuery } from '../support/search';
 
@@ -158,9 +159,8 @@ describe('offline', () => {
   });
 
   it('says when no catalog is saved yet', async () => {
-    const app = createTestApp();
-    await setOnline(false);
-    await app.launch('/search');
+    setConnected(false);
+    await launchApp({}, '/search');
 
     await searchFor('lake');
 
