@@ -5,6 +5,7 @@ import { ContactFields } from '@/components/curator/forms/ContactFields';
 import { FormSwitchRow } from '@/components/curator/forms/FormSwitchRow';
 import { HoursSection } from '@/components/curator/hours/HoursSection';
 import { LocationSection } from '@/components/curator/location/LocationSection';
+import { PhotosEditor } from '@/components/curator/photos/PhotosEditor';
 import { CuratorReviewsSection } from '@/components/curator/reviews/CuratorReviewsSection';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -69,6 +70,7 @@ export function EditorSections({ id, campground, save, canPublish }: EditorSecti
       <Section title="Contact">
         <ContactFields />
       </Section>
+      <PhotosEditor campground={campground ?? null} onSaveDraft={() => save.submitForm('save')} />
       {campground && <CuratorReviewsSection campground={campground} />}
       {canPublish && (
         <Button
