@@ -9,7 +9,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       title: 'On your phone',
       paragraphs: [
         'Your bookmarks, settings, filters, saved maps and viewed photos are kept on your phone.',
-        'Location is optional. It centers the map and measures distances on your phone, and your position is not sent to us.',
+        'Location is optional. It centers the map and measures distances on your phone, and your position is not sent to us. The map does request the area that it shows.',
       ],
     },
     {

@@ -1,18 +1,16 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { IconButton } from '@/components/ui/IconButton';
+import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { goBack } from '@/lib/navigation/goBack';
-import { ILLUSTRATIONS } from '@/lib/theme/illustrations';
-import { GUTTER, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/tokens';
+import { GUTTER, RADIUS, SPACING } from '@/lib/theme/tokens';
 import { createThemedStyles, useTheme } from '@/lib/theme/useTheme';
+import { useSceneHeight } from './useSceneHeight';
 
-// The scene takes the height that the title, benefits, offers and action bar leave at the default text size.
-const CONTENT_HEIGHT = 600;
-const MIN_SCENE_HEIGHT = MIN_TOUCH_SIZE + SPACING.lg;
+const SCENE_ASPECT_RATIO = 3 / 2;
 
 interface PaywallLayoutProps {
   title: string;
@@ -24,16 +22,17 @@ export function PaywallLayout({ title, children, footer }: PaywallLayoutProps) {
   const styles = useStyles();
   const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
-  const { width, height, fontScale } = useWindowDimensions();
-  const spareHeight = height - insets.top - CONTENT_HEIGHT * fontScale;
-  const sceneHeight = Math.max(MIN_SCENE_HEIGHT, Math.min(spareHeight, width / 2));
+  const { width } = useWindowDimensions();
+  const { sceneHeight } = useSceneHeight();
 
   return (
     <View style={styles.screen}>
-      <Image
-        source={scheme === 'dark' ? ILLUSTRATIONS.night : ILLUSTRATIONS.lake}
-        alt=""
-        style={[styles.scene, { height: insets.top + sceneHeight + RADIUS.sheet }]}
+      <Illustration
+        name={scheme === 'dark' ? 'night' : 'lake'}
+        style={[
+          styles.scene,
+          { height: Math.max(width / SCENE_ASPECT_RATIO, insets.top + sceneHeight + RADIUS.sheet) },
+        ]}
       />
       <ScrollView
         bounces={false}
@@ -66,7 +65,7 @@ export function PaywallLayout({ title, children, footer }: PaywallLayoutProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { backgroundColor: colors.background, flex: 1 },
-  scene: { left: 0, position: 'absolute', right: 0, top: 0 },
+  scene: { position: 'absolute', top: 0, width: '100%' },
   scrollContent: { flexGrow: 1 },
   panel: {
     backgroundColor: colors.background,

@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
+import { Illustration } from '@/components/ui/Illustration';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -9,7 +9,6 @@ import { useEntitlementStore } from '@/lib/entitlements/entitlementStore';
 import { describePlan } from '@/lib/entitlements/plans';
 import { UNCONFIRMED_PREMIUM_MESSAGE } from '@/lib/entitlements/storeMessages';
 import { usePremiumStatus } from '@/lib/entitlements/usePremiumStatus';
-import { ILLUSTRATIONS } from '@/lib/theme/illustrations';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 import { createThemedStyles } from '@/lib/theme/useTheme';
 
@@ -29,7 +28,7 @@ export function PlanCard() {
       onPress={() => router.push('/paywall')}
       style={styles.card}
     >
-      <Image source={ILLUSTRATIONS.lake} alt="" style={styles.image} />
+      <Illustration name="lake" style={styles.image} />
       <Row wrap style={styles.body}>
         <View style={styles.labels}>
           <Text variant="headline">Rackless Premium</Text>

@@ -12,6 +12,7 @@ import { BenefitList } from './BenefitList';
 import { OFFER_HEIGHT, OfferPicker } from './OfferPicker';
 import { PaywallLayout } from './PaywallLayout';
 import { PaywallLinks } from './PaywallLinks';
+import { useSceneHeight } from './useSceneHeight';
 
 interface PlanOffersProps {
   purchase: ReturnType<typeof usePurchase>;
@@ -23,6 +24,7 @@ export function PlanOffers({ purchase, restore }: PlanOffersProps) {
   const { data: offers, isPending, refetch } = useOffers();
   const [preferredKind, setPreferredKind] = useState<PlanKind>('yearly');
   const offer = offers?.find(({ kind }) => kind === preferredKind) ?? offers?.[0];
+  const { isCompact } = useSceneHeight();
   const isBusy = purchase.isPurchasing || restore.isRestoring;
 
   function renderOffers() {
@@ -70,9 +72,10 @@ export function PlanOffers({ purchase, restore }: PlanOffersProps) {
   );
 
   return (
-    <PaywallLayout title="See it before you drive there" footer={footer}>
-      <BenefitList />
+    <PaywallLayout title={'See it before\nyou drive there'} footer={footer}>
+      {!isCompact && <BenefitList />}
       {renderOffers()}
+      {isCompact && <BenefitList />}
     </PaywallLayout>
   );
 }

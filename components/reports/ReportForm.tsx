@@ -20,7 +20,9 @@ export function ReportForm({ campground }: { campground: Campground }) {
     defaultValues: { message: '' },
   });
   const { field: reason } = useController({ control, name: 'reason', rules: { deps: 'message' } });
-  const { field: message } = useController({ control, name: 'message' });
+  const {
+    field: { ref: messageRef, ...message },
+  } = useController({ control, name: 'message' });
   const { mutate: sendReport, status, error } = useReportCampground(campground.id);
 
   return (
@@ -41,6 +43,7 @@ export function ReportForm({ campground }: { campground: Campground }) {
           </Card>
         </Field>
         <CountedTextField
+          ref={messageRef}
           label={reason.value === 'other' ? 'Details' : 'Details (optional)'}
           placeholder="What did you find, and when? Only curators see this."
           characterLimit={MAX_REPORT_LENGTH}

@@ -56,6 +56,8 @@ export function AllReviews({ campground }: { campground: Campground }) {
             </Card>
           </View>
         )}
+        // The default anchors the first visible review, which would scroll a newly posted one out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={loadNextPage}
         ListHeaderComponent={
           <View style={styles.header}>

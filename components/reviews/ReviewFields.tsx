@@ -7,12 +7,19 @@ import { StarInput } from './StarInput';
 /** The fields of a form whose resolver is `reviewFormSchema`. */
 export function ReviewFields({ control }: { control: Control<ReviewFormValues> }) {
   const { field: rating, fieldState: ratingState } = useController({ control, name: 'rating' });
-  const { field: text, fieldState: textState } = useController({ control, name: 'text' });
-  const { field: author, fieldState: authorState } = useController({ control, name: 'author' });
+  const {
+    field: { ref: textRef, ...text },
+    fieldState: textState,
+  } = useController({ control, name: 'text' });
+  const {
+    field: { ref: authorRef, ...author },
+    fieldState: authorState,
+  } = useController({ control, name: 'author' });
   return (
     <>
       <StarInput value={rating.value} onChange={rating.onChange} error={ratingState.error?.message} />
       <CountedTextField
+        ref={textRef}
         label="Review (optional)"
         placeholder="How was the ride out? The sites? The hookups?"
         characterLimit={MAX_REVIEW_LENGTH}
@@ -21,6 +28,7 @@ export function ReviewFields({ control }: { control: Control<ReviewFormValues> }
         error={textState.error?.message}
       />
       <TextField
+        ref={authorRef}
         label="Display name"
         hint="Shown with your review. A first name is plenty."
         autoCapitalize="words"

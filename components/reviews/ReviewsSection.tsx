@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { TextActionRow } from '@/components/detail/TextActionRow';
 import { ReportReviewSheet } from '@/components/reports/ReportReviewSheet';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import type { Campground } from '@/lib/catalog/types';
@@ -10,7 +9,6 @@ import { formatCount } from '@/lib/format/count';
 import { useOwnReview } from '@/lib/reviews/reviewQueries';
 import { useVisibleReviews } from '@/lib/reviews/reviewerStore';
 import type { Review } from '@/lib/reviews/types';
-import { SPACING } from '@/lib/theme/tokens';
 import { RatingOverview } from './RatingOverview';
 import { ReviewWithAction } from './ReviewWithAction';
 import { WriteReviewButton } from './WriteReviewButton';
@@ -37,11 +35,9 @@ export function ReviewsSection({ campground }: { campground: Campground }) {
           />
         ))}
         {ratingCount > latestReviews.length && (
-          <Button
-            variant="text"
+          <TextActionRow
             label={`See all ${formatCount(ratingCount, 'review')}`}
             onPress={() => router.push(`/campground/${id}/reviews`)}
-            style={styles.seeAll}
           />
         )}
       </Card>
@@ -49,7 +45,3 @@ export function ReviewsSection({ campground }: { campground: Campground }) {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  seeAll: { justifyContent: 'flex-start', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.lg },
-});

@@ -1,5 +1,5 @@
-import { expect, test } from '../e2e/support/fixtures';
 import { capture } from './capture';
+import { expect, test } from '../e2e/support/fixtures';
 
 test('paywall and legal pages', async ({ page, openApp }) => {
   await openApp('/paywall', { store: 'fail' });

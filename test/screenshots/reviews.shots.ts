@@ -1,15 +1,21 @@
-import { expect, findCampground, test } from '../e2e/support/fixtures';
 import { capture } from './capture';
+import { expect, findCampground, test } from '../e2e/support/fixtures';
 
 const REVIEW_TEXT = 'Rode the tunnels both days and never unhitched. Sites 10 to 16 back onto the trail.';
 
 test('reading and writing reviews', async ({ page, openApp, apiUrl, setOffline }) => {
   const { id } = await findCampground(apiUrl);
   await openApp(`/campground/${id}/reviews`, { plan: 'yearly' });
-  await page.getByRole('button', { name: /^Report the review/ }).nth(3).waitFor();
+  await page
+    .getByRole('button', { name: /^Report the review/ })
+    .nth(3)
+    .waitFor();
   await capture(page, 'reviews');
 
-  await page.getByRole('button', { name: /^Report the review/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Report the review/ })
+    .first()
+    .click();
   await capture(page, 'review-report');
   await page.getByRole('button', { name: 'Close', exact: true }).click();
 
@@ -26,7 +32,6 @@ test('reading and writing reviews', async ({ page, openApp, apiUrl, setOffline }
   await capture(page, 'review-edit');
 
   await setOffline(true);
-  await page.getByRole('button', { name: 'Back' }).click();
   await openApp(`/campground/${id}/reviews`);
   await expect(page.getByText('More reviews need a connection.')).toBeAttached();
   await capture(page, 'reviews-offline', { extraHeight: 160 });
@@ -41,4 +46,17 @@ test('locked reviews and a problem report', async ({ page, openApp, apiUrl }) =>
   await openApp(`/campground/${id}/report`);
   await page.getByRole('radio', { name: 'Hookups are wrong' }).click();
   await capture(page, 'report-problem');
+});
+
+test('the reviews section', async ({ page, openApp, apiUrl }) => {
+  const { campgrounds } = await (await fetch(`${apiUrl}/catalog`)).json();
+  const examples = {
+    'reviews-section': await findCampground(apiUrl),
+    'reviews-section-empty': campgrounds.find((campground) => campground.ratingCount === 0),
+  };
+  for (const [name, { id }] of Object.entries(examples)) {
+    await openApp(`/campground/${id}`, { plan: 'yearly' });
+    await page.getByRole('heading', { name: 'Reviews' }).evaluate((node) => node.scrollIntoView({ block: 'center' }));
+    await capture(page, name);
+  }
 });

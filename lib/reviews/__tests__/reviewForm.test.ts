@@ -3,7 +3,11 @@ import { reviewFormSchema } from '../reviewForm';
 const parseReview = (fields) => reviewFormSchema.safeParse({ rating: 4, text: '', author: 'Dana', ...fields });
 
 it('trims the text and the author', () => {
-  expect(parseReview({ text: ' Quiet.\n', author: ' Dana ' }).data).toEqual({ rating: 4, text: 'Quiet.', author: 'Dana' });
+  expect(parseReview({ text: ' Quiet.\n', author: ' Dana ' }).data).toEqual({
+    rating: 4,
+    text: 'Quiet.',
+    author: 'Dana',
+  });
 });
 
 it.each([0, 6, 4.5, NaN])('rejects the rating %d', (rating) => {
