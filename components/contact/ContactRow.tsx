@@ -11,6 +11,9 @@ const PRESENTATIONS = {
   website: { icon: 'globe-outline', verb: 'Open', failure: 'Couldn’t open that website.' },
 } as const;
 
+/** Inserts zero-width spaces, so that a long address wraps between its parts. */
+const addBreakPoints = (address: string) => address.replace(/[./]/g, '\u200B$&');
+
 /** Dials a phone number or opens a website. `ownerName` is set when the link is not the screen's own. */
 export function ContactRow({ link, ownerName }: { link: ContactLink; ownerName?: string }) {
   const { linkOpener } = useServices();
@@ -23,7 +26,7 @@ export function ContactRow({ link, ownerName }: { link: ContactLink; ownerName?:
 
   return (
     <ListRow
-      title={link.label}
+      title={link.kind === 'website' ? addBreakPoints(link.label) : link.label}
       subtitle={ownerName}
       aria-label={joinDetails([`${verb} ${link.label}`, ownerName], ', ')}
       leading={<Icon name={icon} color="accent" />}

@@ -31,7 +31,7 @@ export function FadingTitleBar({ title, scrollY, opaqueOffset, children }: Fadin
       <IconButton icon="chevron-back" label="Back" variant="floating" onPress={goBack} />
       {/* The screen's own heading has the same text. */}
       <Animated.View aria-hidden style={[styles.title, titleStyle]}>
-        <Text variant="headline" numberOfLines={1}>
+        <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
       </Animated.View>

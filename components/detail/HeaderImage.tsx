@@ -1,27 +1,27 @@
-import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { PhotoCarousel } from '@/components/photos/PhotoCarousel';
 import { PhotoPill } from '@/components/photos/PhotoPill';
+import { Illustration } from '@/components/ui/Illustration';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Campground } from '@/lib/catalog/types';
 import { useDetailsAccess } from '@/lib/detail/useDetailsAccess';
 import { formatCount } from '@/lib/format/count';
-import { ILLUSTRATIONS } from '@/lib/theme/illustrations';
+import type { IllustrationName } from '@/lib/theme/illustrations';
 import { useTheme } from '@/lib/theme/useTheme';
 
 // The desert scene is left out, because it would misrepresent most campgrounds.
-const DAY_SCENES = [ILLUSTRATIONS.river, ILLUSTRATIONS.lake, ILLUSTRATIONS.autumn, ILLUSTRATIONS.alpine];
+const DAY_SCENES: IllustrationName[] = ['river', 'lake', 'autumn', 'alpine'];
 
 /** The campground's photos, or an illustration when there are none to show. */
 export function HeaderImage({ campground, isListed }: { campground: Campground; isListed: boolean }) {
   const access = useDetailsAccess();
   const { scheme } = useTheme();
   const { id, photos = [], photoCount } = campground;
-  if (access === 'ready' && photos.length > 0) return <PhotoCarousel photos={photos} />;
+  const scene = scheme === 'dark' ? 'night' : DAY_SCENES[parseInt(id.slice(-2), 16) % DAY_SCENES.length];
+  const illustration = <Illustration name={scene ?? 'river'} style={StyleSheet.absoluteFill} />;
 
-  const scene = scheme === 'dark' ? ILLUSTRATIONS.night : DAY_SCENES[parseInt(id.slice(-2), 16) % DAY_SCENES.length];
-  const illustration = <Image source={scene} accessibilityLabel="" style={StyleSheet.absoluteFill} />;
+  if (access === 'ready' && photos.length > 0) return <PhotoCarousel photos={photos} fallback={illustration} />;
   if (!isListed) return illustration;
 
   const countLabel = formatCount(photoCount, 'photo');

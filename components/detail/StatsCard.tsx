@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -7,9 +7,12 @@ import type { Stat } from '@/lib/detail/stats';
 import { SPACING } from '@/lib/theme/tokens';
 import { createThemedStyles } from '@/lib/theme/useTheme';
 
+const COMPACT_WIDTH = 375;
+
 /** Key figures side by side. Their text scales less than body text, so that three columns fit. */
 export function StatsCard({ stats }: { stats: Stat[] }) {
   const styles = useStyles();
+  const figureVariant = useWindowDimensions().width < COMPACT_WIDTH ? 'title' : 'figure';
   return (
     <Card style={styles.card}>
       {stats.map(({ value, caption, description, color, icon, isPhrase }, index) => (
@@ -23,11 +26,11 @@ export function StatsCard({ stats }: { stats: Stat[] }) {
           <Row gap="xs" style={styles.value}>
             {icon && <Icon name={icon} size={18} color={color} />}
             <Text
-              variant={isPhrase ? 'supportStrong' : 'figure'}
+              variant={figureVariant}
               color={color}
               align="center"
-              maxFontSizeMultiplier={isPhrase ? 1.3 : 1}
-              style={styles.valueText}
+              maxFontSizeMultiplier={1}
+              style={[styles.valueText, isPhrase && styles.phrase]}
             >
               {value}
             </Text>
@@ -43,8 +46,9 @@ export function StatsCard({ stats }: { stats: Stat[] }) {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: SPACING.md },
-  stat: { flexGrow: 1, flexShrink: 1, minWidth: 88, paddingHorizontal: SPACING.xs },
+  stat: { flexGrow: 1, flexShrink: 1, minWidth: 92, paddingHorizontal: SPACING.xs },
   divided: { borderLeftColor: colors.border, borderLeftWidth: 1 },
   value: { justifyContent: 'center', minHeight: 34 },
   valueText: { flexShrink: 1 },
+  phrase: { fontSize: 20, lineHeight: 22 },
 }));

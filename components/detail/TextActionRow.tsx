@@ -1,12 +1,6 @@
-import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { CONTROL_HEIGHT, SPACING } from '@/lib/theme/tokens';
+import { ListRow } from '@/components/ui/ListRow';
 
 /** The text button in the last row of a card. */
-export function TextActionRow(props: { label: string; onPress: () => void }) {
-  return <Button variant="text" style={styles.row} {...props} />;
+export function TextActionRow({ label, onPress }: { label: string; onPress: () => void }) {
+  return <ListRow title={label} titleVariant="headline" titleColor="accent" onPress={onPress} />;
 }
-
-const styles = StyleSheet.create({
-  row: { justifyContent: 'flex-start', minHeight: CONTROL_HEIGHT, paddingHorizontal: SPACING.lg },
-});

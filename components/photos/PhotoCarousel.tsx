@@ -1,21 +1,20 @@
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsOnline } from '@/lib/network/connectivity';
 import { describePhoto } from '@/lib/photos/describePhoto';
 import type { Photo } from '@/lib/photos/types';
 import { useFullPhoto } from '@/lib/photos/useFullPhoto';
 import { clamp } from '@/lib/photos/viewerGeometry';
-import { DURATION_MS, SPACING } from '@/lib/theme/tokens';
+import { DURATION_MS } from '@/lib/theme/tokens';
 import { createThemedStyles } from '@/lib/theme/useTheme';
 import { PhotoPill } from './PhotoPill';
 
-/** Swipeable photos that fill their parent. A tap opens the viewer. */
-export function PhotoCarousel({ photos }: { photos: Photo[] }) {
+/** Swipeable photos that fill their parent. A tap opens the viewer. `fallback` replaces a photo that failed. */
+export function PhotoCarousel({ photos, fallback }: { photos: Photo[]; fallback: ReactNode }) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const [scrolledIndex, setScrolledIndex] = useState(0);
@@ -37,7 +36,9 @@ export function PhotoCarousel({ photos }: { photos: Photo[] }) {
             onPress={() => router.push(`/campground/${photo.campgroundId}/photos?index=${photoIndex}`)}
             style={[styles.page, { width }]}
           >
-            {Math.abs(photoIndex - index) <= 1 && <CarouselPhoto photoId={photo.id} isCurrent={photoIndex === index} />}
+            {Math.abs(photoIndex - index) <= 1 && (
+              <CarouselPhoto photoId={photo.id} isCurrent={photoIndex === index} fallback={fallback} />
+            )}
           </Touchable>
         ))}
       </ScrollView>
@@ -47,9 +48,8 @@ export function PhotoCarousel({ photos }: { photos: Photo[] }) {
   );
 }
 
-function CarouselPhoto({ photoId, isCurrent }: { photoId: string; isCurrent: boolean }) {
-  const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+function CarouselPhoto({ photoId, isCurrent, fallback }: { photoId: string; isCurrent: boolean; fallback: ReactNode }) {
+  const isOnline = useIsOnline();
   const { uri, hasFailed } = useFullPhoto(photoId, isCurrent);
   if (uri) {
     return (
@@ -62,21 +62,21 @@ function CarouselPhoto({ photoId, isCurrent }: { photoId: string; isCurrent: boo
       />
     );
   }
+  if (!hasFailed) return <Icon name="image-outline" size={32} color="textMuted" />;
   return (
-    <View style={[styles.placeholder, { marginTop: top }]}>
-      <Icon name={hasFailed ? 'cloud-offline-outline' : 'image-outline'} size={32} color="textMuted" />
-      {hasFailed && (
-        <Text variant="support" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
-          Photo didn’t load. Tap to try again.
-        </Text>
+    <>
+      {fallback}
+      {isOnline ? (
+        <PhotoPill side="left" icon="refresh" label="Photo didn’t load" />
+      ) : (
+        <PhotoPill side="left" icon="cloud-offline" label="Photo needs a connection" />
       )}
-    </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  page: { backgroundColor: colors.surfaceMuted, flexGrow: 1, justifyContent: 'center' },
-  placeholder: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.xl },
+  page: { alignItems: 'center', backgroundColor: colors.surfaceMuted, flexGrow: 1, justifyContent: 'center' },
   // The shadow is a soft gradient that keeps the status bar legible on any photo.
   statusBarVeil: {
     boxShadow: `0 0 48px 56px ${colors.background}`,

@@ -5,12 +5,18 @@ import type { IconName } from '@/lib/theme/icons';
 import { GUTTER, RADIUS, SPACING } from '@/lib/theme/tokens';
 import { createThemedStyles } from '@/lib/theme/useTheme';
 
-/** The label in the corner of Detail's header image, above the sheet that overlaps it. */
-export function PhotoPill({ label, icon }: { label: string; icon?: IconName }) {
+interface PhotoPillProps {
+  label: string;
+  icon?: IconName;
+  side?: 'left' | 'right';
+}
+
+/** A label in a corner of Detail's header image, above the sheet that overlaps it. */
+export function PhotoPill({ label, icon, side = 'right' }: PhotoPillProps) {
   return (
-    <View aria-hidden style={useStyles().pill}>
+    <View aria-hidden style={[useStyles().pill, { [side]: GUTTER }]}>
       {icon && <Icon name={icon} size={12} color="onAccent" />}
-      <Text variant="captionStrong" color="onAccent">
+      <Text variant="captionStrong" color="onAccent" maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </View>
@@ -29,6 +35,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: 5,
     pointerEvents: 'none',
     position: 'absolute',
-    right: GUTTER,
   },
 }));

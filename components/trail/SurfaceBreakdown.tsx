@@ -25,12 +25,21 @@ export function SurfaceBreakdown({ trails }: { trails: Trail[] }) {
   const units = useUnits();
   const { colors } = useTheme();
   const shares = splitBySurface(trails);
+  const [firstShare] = shares;
+  const total = `About ${formatDistance(sumTrailMiles(trails), units)} on ${formatCount(trails.length, 'trail')}`;
   const getFill = (surface: Surface) => ({ backgroundColor: colors[SURFACE_COLORS[surface]] });
 
+  if (firstShare && shares.length === 1) {
+    return (
+      <Text variant="support" color="textSecondary" style={styles.breakdown}>
+        {total}, all {SURFACE_LABELS[firstShare.surface].toLowerCase()}.
+      </Text>
+    );
+  }
   return (
     <View accessible style={styles.breakdown}>
-      <Text variant="supportStrong">
-        About {formatDistance(sumTrailMiles(trails), units)} on {formatCount(trails.length, 'connected trail')}
+      <Text variant="support" color="textSecondary">
+        {total}
       </Text>
       <View style={styles.bar}>
         {shares.map(({ surface, miles }) => (
@@ -42,7 +51,7 @@ export function SurfaceBreakdown({ trails }: { trails: Trail[] }) {
         {shares.map(({ surface, miles }) => (
           <Row key={surface} style={styles.legendItem}>
             <View style={[styles.dot, getFill(surface)]} />
-            <Text variant="caption" color="textSecondary" style={styles.legendLabel}>
+            <Text variant="captionStrong" style={styles.legendLabel}>
               {formatDistance(miles, units)} {SURFACE_LABELS[surface].toLowerCase()}
             </Text>
           </Row>

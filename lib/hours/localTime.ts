@@ -28,7 +28,7 @@ export function getLocalTime(instant: Date, timeZone: string): LocalTime | null 
   const getPart = (type: Intl.DateTimeFormatPartTypes) => parts.find((part) => part.type === type)?.value ?? '';
   return {
     date: new Date(Number(getPart('year')), Number(getPart('month')) - 1, Number(getPart('day')), 12),
-    time: `${getPart('hour')}:${getPart('minute')}`,
+    time: `${getPart('hour').padStart(2, '0')}:${getPart('minute')}`,
     // The name labels the hours of every season, so it omits the offset that is in effect now.
     zoneName: getPart('timeZoneName').replace(/ (Standard|Daylight) /, ' '),
   };

@@ -10,7 +10,12 @@ const ROUTE = encode([
   [44, -91],
   [43, -90],
 ]);
-const trail = buildTrail({ id: 'elroy', connectedTrailIds: ['river'], routePolylines: [ROUTE], phone: '(608) 555-0177' });
+const trail = buildTrail({
+  id: 'elroy',
+  connectedTrailIds: ['river'],
+  routePolylines: [ROUTE],
+  phone: '(608) 555-0177',
+});
 const riverTrail = buildTrail({ id: 'river', name: 'River Trail', lengthMiles: 22, connectedTrailIds: ['elroy'] });
 const southCamp = buildCampground({ name: 'Acorn Camp', lat: 43.1, lon: -90.1, trailIds: ['elroy'] });
 const northCamp = buildCampground({ name: 'Willow Camp', lat: 43.9, lon: -90.9, trailIds: ['elroy'] });

@@ -1,5 +1,6 @@
-import { expect, findCampground, test } from '../e2e/support/fixtures';
 import { capture } from './capture';
+import { expect, findCampground, test } from '../e2e/support/fixtures';
+import { buildHours, EVERY_DAY } from '../factories/hours';
 
 const PREMIUM = { plan: 'yearly' };
 const SUMMER_FRIDAY = new Date('2027-07-02T19:00:00Z');
@@ -66,4 +67,50 @@ test('detail of an unknown id', async ({ page, openApp }) => {
   await openApp('/campground/unknown');
   await expect(page.getByText('This campground isn’t listed')).toBeVisible();
   await capture(page, 'detail-not-listed');
+});
+
+/** Makes the server's catalog pass through `editCatalog`. */
+async function interceptCatalog(page, apiUrl, editCatalog) {
+  await page.route(`${apiUrl}/catalog*`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: editCatalog(await response.json()) });
+  });
+}
+
+test('detail with long text, mixed surfaces and two seasons', async ({ page, openApp, apiUrl }) => {
+  const { id } = await findCampground(apiUrl);
+  const overrides = {
+    name: 'Saint Christopher of the Northern Woods Family RV Campground',
+    hookup: 'partial',
+    accessibleRestroom: false,
+    photos: [],
+    photoCount: 0,
+    phone: null,
+    website: null,
+    hours: [
+      ...buildHours([1, 2, 3, 4, 5], '08:30-12:00', ['04-15', '05-31']),
+      ...buildHours([1, 2, 3, 4, 5], '14:00-17:30', ['04-15', '05-31']),
+      ...buildHours(EVERY_DAY, '00:00-00:00', ['09-01', '10-31']),
+    ],
+  };
+  await interceptCatalog(page, apiUrl, (catalog) => ({
+    ...catalog,
+    campgrounds: catalog.campgrounds.map((item) => (item.id === id ? { ...item, ...overrides } : item)),
+    trails: catalog.trails.map((trail) => ({
+      ...trail,
+      surface: ['paved', 'hard', 'mixed', 'unpaved'][trail.name.length % 4],
+    })),
+  }));
+  await page.clock.setSystemTime(SUMMER_FRIDAY);
+  await openApp(`/campground/${id}`, PREMIUM);
+  await expect(page.getByText('Closed for season')).toBeVisible();
+  await capture(page, 'detail-seasonal', { extraHeight: 1400 });
+});
+
+test('detail while loading', async ({ page, openApp, apiUrl }) => {
+  const { id } = await findCampground(apiUrl);
+  await page.route(`${apiUrl}/catalog*`, () => undefined);
+  await openApp(`/campground/${id}`);
+  await expect(page.getByRole('progressbar', { name: 'Loading campground' })).toBeVisible();
+  await capture(page, 'detail-loading');
 });

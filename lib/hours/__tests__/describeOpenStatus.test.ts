@@ -71,7 +71,11 @@ it('names the afternoon opening during a midday break', () => {
 });
 
 it('closes at the end of the last of several touching intervals', () => {
-  const hours = [...buildHours([1], '08:00-00:00'), ...buildHours([2], '00:00-00:00'), ...buildHours([3], '00:00-06:00')];
+  const hours = [
+    ...buildHours([1], '08:00-00:00'),
+    ...buildHours([2], '00:00-00:00'),
+    ...buildHours([3], '00:00-06:00'),
+  ];
 
   expect(getBadgeText(hours, '2027-07-05T09:00Z')).toBe('Open now, Closes Wed 6 AM');
 });

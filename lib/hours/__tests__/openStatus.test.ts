@@ -13,7 +13,12 @@ const parseTimeMs = (time) => Date.parse(`1970-01-01T${time}Z`);
 const timeArbitrary = fc.nat(47).map((step) => toIsoString(step * STEP_MS).slice(11, 16));
 const monthDayArbitrary = fc.nat(365).map((day) => toIsoString(Date.UTC(2024, 0, 1 + day)).slice(5, 10));
 const rowArbitrary = fc
-  .tuple(fc.nat(6), timeArbitrary, timeArbitrary, fc.option(fc.tuple(monthDayArbitrary, monthDayArbitrary), { freq: 2 }))
+  .tuple(
+    fc.nat(6),
+    timeArbitrary,
+    timeArbitrary,
+    fc.option(fc.tuple(monthDayArbitrary, monthDayArbitrary), { freq: 2 }),
+  )
   .map(([dayOfWeek, opens, closes, season]) => {
     return { dayOfWeek, opens, closes, seasonStart: season?.[0] ?? null, seasonEnd: season?.[1] ?? null };
   });
