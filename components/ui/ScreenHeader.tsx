@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { goBack } from '@/lib/navigation/goBack';
-import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/tokens';
+import { CONTROL_HEIGHT, SPACING } from '@/lib/theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -18,20 +18,25 @@ export function ScreenHeader({ title, action, onBack = goBack }: ScreenHeaderPro
       <View style={styles.side}>
         <IconButton icon="chevron-back" label="Back" onPress={onBack} />
       </View>
-      <Text role="heading" variant="headline" numberOfLines={1} style={styles.title}>
+      <Text
+        role="heading"
+        variant="headline"
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}
+      >
         {title}
       </Text>
-      <View style={[styles.side, styles.actionSide]}>
-        <View style={styles.action}>{action}</View>
-      </View>
+      <View style={[styles.side, styles.action]}>{action}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center', flexDirection: 'row', minHeight: CONTROL_HEIGHT, paddingHorizontal: SPACING.xs },
-  side: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE + SPACING.xl },
-  actionSide: { alignItems: 'flex-end' },
-  action: { paddingLeft: SPACING.xs, paddingRight: SPACING.md },
-  title: { flexShrink: 1 },
+  // Equal sides keep the title centered.
+  side: { minWidth: 68 },
+  action: { alignItems: 'flex-end', paddingLeft: SPACING.xs, paddingRight: SPACING.md },
+  title: { flex: 1 },
 });
