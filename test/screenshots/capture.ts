@@ -28,17 +28,22 @@ function scaleText(textScale: number) {
       fiber = fiber.return;
     const maxScale = fiber?.memoizedProps?.maxFontSizeMultiplier;
     if (!maxScale) continue;
+    Object.assign(element.style, element.unscaledFont);
+    element.unscaledFont = undefined;
+    if (textScale === 1) continue;
+    element.unscaledFont = { fontSize: element.style.fontSize, lineHeight: element.style.lineHeight };
     const { fontSize, lineHeight } = getComputedStyle(element);
-    element.baseFont ??= { fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
     const scale = Math.min(textScale, maxScale);
-    element.style.fontSize = `${element.baseFont.fontSize * scale}px`;
-    element.style.lineHeight = `${element.baseFont.lineHeight * scale}px`;
+    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+    element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
   }
 }
 
 async function applyVariant(page: Page, { colorScheme, width, height, textScale }, extraHeight: number) {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize({ width, height: height + extraHeight });
+  // Text that depends on the width must render before it is scaled.
+  if (textScale !== 1) await page.waitForTimeout(LAYOUT_SETTLE_MS);
   await page.evaluate(scaleText, textScale);
   await page.waitForTimeout(LAYOUT_SETTLE_MS);
   await waitForMaps(page);
