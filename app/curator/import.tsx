@@ -5,7 +5,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 export default function ImportScreen() {
   return (
     <Screen>
-      <ScreenHeader title="Import campgrounds" />
+      <ScreenHeader title="Import" />
       <ImportFlow />
     </Screen>
   );

@@ -14,7 +14,7 @@ export function ImportStart({ csvImport: { preview, fraction, chooseFile } }: { 
   return (
     <>
       <ScreenScrollView>
-        <Section title="Start from a spreadsheet">
+        <Section title="Campgrounds from a spreadsheet">
           <Card layout="rows">
             <ListRow
               title="Name, latitude and longitude"

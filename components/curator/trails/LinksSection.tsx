@@ -29,7 +29,7 @@ export function LinksSection({ trail, onEditLinks }: { trail: CuratorTrail | nul
         <ListRow
           title="Link trails"
           titleVariant="headline"
-          subtitle="The trails that riders can continue on from this one"
+          subtitle="Where riders can continue from here"
           leading={<IconTile icon="git-merge-outline" tone="accent" />}
           onPress={onEditLinks}
         />

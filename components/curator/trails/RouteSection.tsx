@@ -54,7 +54,7 @@ export function RouteSection({ trail, runWithSavedTrail }: RouteSectionProps) {
           <ListRow
             title={hasRoute ? 'Replace route' : 'Add a route'}
             titleVariant="headline"
-            subtitle={`The line on the map, from a GPX or GeoJSON file up to ${MAX_ROUTE_MEGABYTES} MB`}
+            subtitle={`GPX or GeoJSON file, up to ${MAX_ROUTE_MEGABYTES} MB`}
             leading={<IconTile icon="cloud-upload-outline" tone="accent" />}
             onPress={() => runWithSavedTrail(route.chooseRouteFile)}
           />

@@ -36,7 +36,7 @@ export function TrailChooser({ excludedIds, near, onChoose }: TrailChooserProps)
   const results = trails.filter(({ id }) => !excludedIds.includes(id)).slice(0, MAX_RESULTS);
 
   function describeResult(trail: TrailListItem) {
-    const distance = trail.distanceMiles !== null && `${formatDistance(trail.distanceMiles, units)} from the pin`;
+    const distance = trail.distanceMiles !== null && `${formatDistance(trail.distanceMiles, units)} away`;
     return joinDetails([describeTrail(trail, units), distance]);
   }
 

@@ -3,8 +3,8 @@ import { FormTextField } from '@/components/curator/forms/FormTextField';
 import { useUnits } from '@/lib/preferences/preferencesStore';
 import { SURFACE_LABELS } from '@/lib/trails/surfaces';
 
-// "Mixed surface" is shortened, so that the four options fit on one line.
-const SURFACE_OPTIONS = Object.entries({ ...SURFACE_LABELS, mixed: 'Mixed' }).map(([value, label]) => ({
+// Two labels are shortened, so that the four options fit on one line.
+const SURFACE_OPTIONS = Object.entries({ ...SURFACE_LABELS, hard: 'Hard', mixed: 'Mixed' }).map(([value, label]) => ({
   value,
   label,
 }));

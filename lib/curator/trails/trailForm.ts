@@ -16,7 +16,7 @@ function createTrailSchema(units: Units) {
       .transform((text) => parseLengthMiles(text, units))
       .refine(
         (miles) => miles >= MIN_LENGTH_MILES && miles <= MAX_LENGTH_MILES,
-        `Enter a length above 0 and up to ${formatDistance(MAX_LENGTH_MILES, units)}.`,
+        `Enter a length like 12.5, up to ${formatDistance(MAX_LENGTH_MILES, units)}.`,
       ),
     surface: z
       .string()

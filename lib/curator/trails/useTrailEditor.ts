@@ -48,11 +48,6 @@ export function useTrailEditor(initialTrail: CuratorTrail | null) {
     setConflictMessage(null);
   }
 
-  function finishEditing(message: string) {
-    showToast(message);
-    setIsFinished(true);
-  }
-
   const saveMutation = useCuratorMutation({
     mutationFn: (fields: TrailFields) =>
       baseTrail ? updateTrail(api, baseTrail, fields) : createTrail(api, id, fields),
@@ -66,7 +61,10 @@ export function useTrailEditor(initialTrail: CuratorTrail | null) {
 
   const deleteMutation = useCuratorMutation({
     mutationFn: () => getData(api.DELETE('/curator/trails/{id}', { params: { path: { id } } })),
-    onSuccess: () => finishEditing('Trail deleted'),
+    onSuccess() {
+      showToast('Trail deleted');
+      setIsFinished(true);
+    },
   });
 
   function submitForm(onSaved: (savedTrail: CuratorTrail) => void) {
@@ -74,6 +72,7 @@ export function useTrailEditor(initialTrail: CuratorTrail | null) {
     function onSuccess(savedTrail: CuratorTrail) {
       // Keeps whatever was typed while the request was running.
       rebaseForm(form, toTrailFormValues(savedTrail, units), submittedValues);
+      showToast('Trail saved');
       onSaved(savedTrail);
     }
     void form.handleSubmit((fields) => saveMutation.mutate(fields, { onSuccess }))();
@@ -86,7 +85,7 @@ export function useTrailEditor(initialTrail: CuratorTrail | null) {
     hasChanges: form.formState.isDirty && !isFinished,
     isSaving: saveMutation.isPending,
     isDeleting: deleteMutation.isPending,
-    saveTrail: () => submitForm(() => finishEditing('Trail saved')),
+    saveTrail: () => submitForm(() => setIsFinished(true)),
     discardEdits,
     deleteTrail: () => deleteMutation.mutate(),
     /** Runs an action that needs a stored trail, after saving a new one. */

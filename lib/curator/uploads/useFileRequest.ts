@@ -11,8 +11,8 @@ export function useFileRequest() {
   return function buildFileRequest(file: LocalFile, options: UploadOptions) {
     return {
       body: { file: file.name },
-      // Removes the client's JSON content type, so that the uploader's multipart boundary applies.
-      headers: { 'Content-Type': null },
+      // A serialized body would add a Content-Type header, which would replace the uploader's multipart one.
+      bodySerializer: () => undefined,
       fetch: (request: Request) => uploadWithTimeout(uploader, request, file, options),
     };
   };
