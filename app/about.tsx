@@ -13,8 +13,8 @@ export default function AboutScreen() {
       <ScreenScrollView>
         <AppSummary />
         <Card layout="rows">
-          <LinkRow title="Terms of use" icon="document-text-outline" href="/terms" />
-          <LinkRow title="Privacy policy" icon="shield-checkmark-outline" href="/privacy" />
+          <LinkRow title="Terms" icon="document-text-outline" href="/terms" />
+          <LinkRow title="Privacy" icon="shield-checkmark-outline" href="/privacy" />
         </Card>
         <DataCredits />
       </ScreenScrollView>

@@ -39,10 +39,8 @@ export function CampgroundCard({ entry, milesFromCenter, isListed = true, style 
   const { campground, connectedMiles } = entry;
   const areaStatus = useAreaStatus(campground);
   const [trail] = entry.directTrails;
-  const location = joinDetails([
-    formatTown(campground),
-    milesFromCenter !== undefined && `${formatDistance(milesFromCenter, units)} from map center`,
-  ]);
+  const town = formatTown(campground);
+  const distance = milesFromCenter !== undefined && `${formatDistance(milesFromCenter, units)} from map center`;
   const facts = isListed
     ? [
         HOOKUPS[campground.hookup].label,
@@ -56,7 +54,7 @@ export function CampgroundCard({ entry, milesFromCenter, isListed = true, style 
   return (
     <View style={[styles.card, style]}>
       <Touchable
-        aria-label={joinDetails([campground.name, location, ...facts], '. ')}
+        aria-label={joinDetails([campground.name, town, distance, ...facts], '. ')}
         onPress={() => router.push(`/campground/${campground.id}`)}
         style={styles.content}
       >
@@ -68,12 +66,19 @@ export function CampgroundCard({ entry, milesFromCenter, isListed = true, style 
           </View>
         )}
         <View style={styles.details}>
-          <Text variant="headline" color={isListed ? 'text' : 'textSecondary'} numberOfLines={2} style={styles.name}>
+          <Text variant="headline" color={isListed ? 'text' : 'textSecondary'} numberOfLines={3} style={styles.name}>
             {campground.name}
           </Text>
-          <Text variant="support" color="textSecondary" numberOfLines={2}>
-            {location}
-          </Text>
+          <Row wrap style={styles.location}>
+            <Text variant="support" color="textSecondary" style={styles.locationText}>
+              {town}
+            </Text>
+            {distance && (
+              <Text variant="caption" color="textMuted" style={styles.locationText}>
+                {distance}
+              </Text>
+            )}
+          </Row>
           {trail && (
             <Text variant="caption" color="textMuted" numberOfLines={1}>
               {joinDetails([SURFACE_LABELS[trail.surface], trail.name])}
@@ -112,6 +117,8 @@ const useStyles = createThemedStyles((colors) => ({
   details: { flex: 1, gap: 1 },
   // Clears the bookmark's icon.
   name: { paddingRight: SPACING.xl },
+  location: { alignItems: 'baseline', rowGap: 0 },
+  locationText: { flexShrink: 1 },
   badges: { marginTop: 3 },
   bookmark: { position: 'absolute', right: 0, top: 0 },
 }));

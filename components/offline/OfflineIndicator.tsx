@@ -3,6 +3,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useCatalogStore } from '@/lib/catalog/catalogStore';
 import { useIsOnline } from '@/lib/network/connectivity';
+import { useSyncAge } from '@/lib/offline/useSyncAge';
 import { GUTTER, RADIUS, SPACING } from '@/lib/theme/tokens';
 import { createThemedStyles } from '@/lib/theme/useTheme';
 
@@ -10,13 +11,14 @@ import { createThemedStyles } from '@/lib/theme/useTheme';
 export function OfflineIndicator() {
   const styles = useStyles();
   const isOnline = useIsOnline();
+  const syncAge = useSyncAge();
   const hasCatalog = useCatalogStore((state) => state.catalog !== null);
   if (isOnline || !hasCatalog) return null;
   return (
     <Row role="status" style={styles.pill}>
       <Icon name="cloud-offline-outline" size={15} color="textSecondary" />
       <Text variant="captionStrong" color="textSecondary" aria-live="polite" style={styles.label}>
-        Offline · Showing saved campgrounds
+        Offline · Synced {syncAge.toLowerCase()}
       </Text>
     </Row>
   );

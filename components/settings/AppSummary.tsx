@@ -1,15 +1,14 @@
 import Constants from 'expo-constants';
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
+import { Illustration } from '@/components/ui/Illustration';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { ILLUSTRATIONS } from '@/lib/theme/illustrations';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 
 export function AppSummary() {
   return (
     <View style={styles.summary}>
-      <Image source={ILLUSTRATIONS.river} alt="" contentPosition="bottom" style={styles.illustration} />
+      <Illustration name="river" contentPosition="bottom" style={styles.illustration} />
       <Row wrap style={styles.heading}>
         <Text role="heading" variant="display">
           Rackless

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { DownloadProgress } from '@/components/offline/DownloadProgress';
 import { DownloadRow } from '@/components/offline/DownloadRow';
 import { Card } from '@/components/ui/Card';
@@ -7,7 +8,12 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useCatalogStore } from '@/lib/catalog/catalogStore';
-import { CATALOG_SAVE_FAILED_MESSAGE, startDownload, useDownloadStore } from '@/lib/offline/downloadStore';
+import {
+  CATALOG_SAVE_FAILED_MESSAGE,
+  retryDownloadOnReconnect,
+  startDownload,
+  useDownloadStore,
+} from '@/lib/offline/downloadStore';
 import { useSyncAge } from '@/lib/offline/useSyncAge';
 import { useServices } from '@/lib/services/ServicesContext';
 
@@ -18,6 +24,8 @@ export function OfflineSection() {
   const hasSaveFailed = useCatalogStore((state) => state.hasSaveFailed);
   const start = () => void startDownload(services);
   const tryAgain = { label: 'Try again', onPress: start };
+  // A visited tab stays mounted, so this also applies on other screens.
+  useEffect(() => retryDownloadOnReconnect(services), [services]);
 
   return (
     <Section title="Offline" titleVariant="overline">

@@ -10,6 +10,7 @@ import type { Bookmark } from './types';
 const KEY_PREFIX = 'bookmark:';
 const FORMAT_VERSION = 1;
 
+// Parsing drops every field that these schemas omit, which keeps premium fields out of storage.
 const campgroundSchema: z.ZodType<Campground> = z.object({
   id: z.string(),
   name: z.string(),

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { getErrorMessage } from '@/lib/api/ApiError';
 import { createApi } from '@/lib/api/client';
@@ -42,7 +43,16 @@ export async function startDownload(services: Services): Promise<void> {
   const message = await runDownload(services, controller);
   if (controller.signal.aborted) return;
   setDownload(message ? { phase: 'failed', message } : { phase: 'idle' });
-  if (!message) showToast('You’re ready to go offline');
+  // The user may have left Settings by now.
+  if (message) showToast('The offline download didn’t finish.', { tone: 'error' });
+  else showToast('You’re ready to go offline.');
+}
+
+/** Restarts a failed download on each reconnect. Returns the unsubscribe function. */
+export function retryDownloadOnReconnect(services: Services): () => void {
+  return onlineManager.subscribe((isOnline) => {
+    if (isOnline && useDownloadStore.getState().download.phase === 'failed') void startDownload(services);
+  });
 }
 
 export function cancelDownload(): void {
