@@ -4,6 +4,7 @@ import { advanceTime, createTestApp } from './createTestApp';
 import { press } from './press';
 import type { CatalogContent } from '../fakes/createFakeCatalog';
 import { addAuthRoutes, addCampgroundRoutes } from '../fakes/curatorRoutes';
+import { addReportQueueRoutes } from '../fakes/reportQueueRoutes';
 
 export const STORED_TOKEN = 'stored-token';
 
@@ -15,6 +16,7 @@ export const UNAUTHORIZED_FAULT = {
 export function createCuratorApp(initialCampgrounds: CuratorCampground[] = [], content: CatalogContent = {}) {
   const app = createTestApp(content);
   addAuthRoutes(app.api);
+  addReportQueueRoutes(app.api);
   void app.services.tokenStorage.write(STORED_TOKEN);
   return { ...app, campgrounds: addCampgroundRoutes(app.api, app.catalog, initialCampgrounds) };
 }
