@@ -82,6 +82,14 @@ it.each([
   expect(labels.map((label) => label.props.children)).toEqual(expected);
 });
 
+it('opens a published campground as travelers see it', async () => {
+  const app = await launchEditor(PUBLISHED);
+
+  await press('button', /See it as travelers do/);
+
+  expect(screen).toHavePathname(`/campground/${app.getSavedCampground().id}`);
+});
+
 it('turns on ride access with Verify', async () => {
   await launchEditor({});
 

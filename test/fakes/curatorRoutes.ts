@@ -42,7 +42,10 @@ export function addCampgroundRoutes(api: FakeApi, catalog: FakeCatalog, initialC
       nextOffset: endOffset < rows.length ? endOffset : null,
     };
   });
-  api.handle('get', '/curator/campgrounds/{id}', ({ params }) => campgrounds.get(params.id));
+  api.handle('get', '/curator/campgrounds/{id}', ({ params }) => {
+    if (!campgrounds.has(params.id)) throw new Error(`No campground has the id ${params.id}`);
+    return campgrounds.get(params.id);
+  });
   api.handle('post', '/curator/campgrounds', ({ body }) => saveCampground(body.id, body));
   api.handle('put', '/curator/campgrounds/{id}', ({ params, body }) => saveCampground(params.id, body));
   api.handle('delete', '/curator/campgrounds/{id}', ({ params }) => void campgrounds.delete(params.id));

@@ -42,7 +42,11 @@ test('curator editor of a new campground', async ({ page, openApp, apiUrl }) => 
   await expect(page.getByText(/Possible duplicate/)).toBeVisible();
   await getButton(page, 'Publish').click();
   await expect(page.getByRole('alert')).toBeVisible();
-  await capture(page, 'curator-editor-blocked', { extraHeight: 900 });
+  await capture(page, 'curator-editor-blocked');
+
+  await getButton(page, /^Add Elroy/).click();
+  await page.getByRole('switch', { name: 'Ride access verified' }).click();
+  await capture(page, 'curator-editor-ready', { extraHeight: 3000 });
 
   await getButton(page, 'Pick on map').click();
   await page.getByRole('searchbox', { name: /^Jump/ }).fill('sparta');
@@ -62,8 +66,9 @@ test('curator editor of a published campground', async ({ page, openApp, apiUrl 
   await capture(page, 'curator-editor-published', { extraHeight: 3200 });
 
   await getButton(page, /^Add hours/).click();
-  await page.getByRole('radio', { name: 'May – Oct' }).click();
   await capture(page, 'curator-hours');
+  await page.getByRole('radio', { name: 'May – Oct' }).click();
+  await capture(page, 'curator-hours-season');
   await getButton(page, /^Opens/).click();
   await capture(page, 'curator-hours-time');
   await getButton(page, 'Close').click();

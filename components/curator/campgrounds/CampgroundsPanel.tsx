@@ -29,11 +29,17 @@ export function CampgroundsPanel() {
   const debouncedText = useDebouncedValue(searchText.trim());
   const query = useCampgroundPages({ q: debouncedText, state });
   const pages = query.data?.pages ?? [];
+  const isFiltered = searchText !== '' || debouncedText !== '' || state !== undefined;
+  const isCatalogEmpty = !isFiltered && !query.isPlaceholderData && pages[0]?.totalCount === 0;
 
   return (
     <>
-      <ListSearchField placeholder="Search by name or town" value={searchText} onChangeText={setSearchText} />
-      <StateFilter selectedState={state} counts={pages[0]?.stateCounts} onChange={setState} />
+      {!isCatalogEmpty && (
+        <>
+          <ListSearchField placeholder="Search by name or town" value={searchText} onChangeText={setSearchText} />
+          <StateFilter selectedState={state} counts={pages[0]?.stateCounts} onChange={setState} />
+        </>
+      )}
       <PagedList
         // A new filter starts at the top of the list.
         key={`${state}:${debouncedText}`}
@@ -41,12 +47,12 @@ export function CampgroundsPanel() {
         query={query}
         items={pages.flatMap((page) => page.campgrounds)}
         renderRow={(campground) => <CampgroundRow campground={campground} />}
-        emptyState={debouncedText || state ? NO_MATCH_STATE : EMPTY_CATALOG_STATE}
+        emptyState={isCatalogEmpty ? EMPTY_CATALOG_STATE : NO_MATCH_STATE}
       />
       <ActionBar>
         <ButtonRow>
           <Button label="Import" variant="secondary" onPress={() => router.push('/curator/import')} />
-          <Button label="New campground" icon="add" onPress={() => router.push('/curator/campground/new')} />
+          <Button label="New campground" onPress={() => router.push('/curator/campground/new')} />
         </ButtonRow>
       </ActionBar>
     </>

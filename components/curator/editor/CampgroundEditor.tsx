@@ -45,7 +45,7 @@ function EditorForm({ target, onAddAnother }: EditorFormProps) {
         action={campground && <EditorMenu campground={campground} actions={actions} disabled={isBusy} />}
       />
       <FormProvider {...form}>
-        <EditorSections id={id} campground={campground} save={save} canPublish={canPublish} />
+        <EditorSections id={id} campground={campground} save={save} />
         <EditorActionBar save={save} canPublish={canPublish} />
       </FormProvider>
       <UnsavedChangesGuard hasChanges={form.formState.isDirty && !isFinished} />

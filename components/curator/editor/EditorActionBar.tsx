@@ -1,4 +1,5 @@
 import { useFormContext } from 'react-hook-form';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ButtonRow } from '@/components/curator/forms/ButtonRow';
 import { ConflictNotice } from '@/components/curator/forms/ConflictNotice';
 import { ActionBar } from '@/components/ui/ActionBar';
@@ -7,6 +8,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { getErrorMessage } from '@/lib/api/ApiError';
 import { hasErrorCode } from '@/lib/curator/api/hasErrorCode';
+import { usePublishChecklist } from '@/lib/curator/editor/usePublishChecklist';
 import type { CampgroundSave } from '@/lib/curator/editor/useSaveCampground';
 
 /** Save and Publish, with the outcome of their last request. */
@@ -19,6 +21,10 @@ export function EditorActionBar({ save, canPublish }: { save: CampgroundSave; ca
   const hasOtherError =
     error !== null && !hasConflict && !needsReconfirmation && !hasErrorCode(error, 'sign_in_required');
 
+  const isComplete = usePublishChecklist().every((item) => item.isMet);
+  // Above the keyboard, a taller bar would cover the focused field.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
   function discardEdits() {
     reset();
     save.dismissError();
@@ -28,6 +34,15 @@ export function EditorActionBar({ save, canPublish }: { save: CampgroundSave; ca
     <ActionBar>
       {hasConflict && <ConflictNotice message={message} onDiscard={discardEdits} />}
       {hasOtherError && <Notice tone="error" message={message} />}
+      {canPublish && isComplete && !isKeyboardVisible && (
+        <Button
+          label="Publish and add another"
+          variant="text"
+          icon="duplicate-outline"
+          disabled={pendingIntent !== null}
+          onPress={() => submitForm('publishAndAddAnother')}
+        />
+      )}
       <ButtonRow>
         <Button
           label="Save"

@@ -39,7 +39,7 @@ export function EditorMenu({ campground, actions, disabled }: EditorMenuProps) {
           {allowedActions.includes('verify') && (
             <ListRow
               title={rideAccessVerified ? 'Verify again' : 'Verify'}
-              subtitle="Records that you checked the ride to the trail today"
+              subtitle="Marks ride access as checked today"
               leading={<IconTile icon="shield-checkmark-outline" tone="success" />}
               onPress={() => selectAction(() => actions.changeState('verify'))}
             />
@@ -47,7 +47,7 @@ export function EditorMenu({ campground, actions, disabled }: EditorMenuProps) {
           {allowedActions.includes('unpublish') && (
             <ListRow
               title="Unpublish"
-              subtitle="Hides it from travelers until you publish it again"
+              subtitle="Hides it from travelers for now"
               leading={<IconTile icon="eye-off-outline" tone="warning" />}
               onPress={() => selectAction(() => actions.changeState('unpublish'))}
             />

@@ -1,4 +1,4 @@
-import { useRef, type ComponentRef } from 'react';
+import { useEffect, useEffectEvent, useRef, type ComponentRef } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ContactFields } from '@/components/curator/forms/ContactFields';
@@ -7,12 +7,11 @@ import { HoursSection } from '@/components/curator/hours/HoursSection';
 import { LocationSection } from '@/components/curator/location/LocationSection';
 import { PhotosEditor } from '@/components/curator/photos/PhotosEditor';
 import { CuratorReviewsSection } from '@/components/curator/reviews/CuratorReviewsSection';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Section } from '@/components/ui/Section';
 import type { CuratorCampground } from '@/lib/curator/campgrounds/states';
-import type { EditorSection } from '@/lib/curator/editor/usePublishChecklist';
+import { findSectionForError, type EditorSection } from '@/lib/curator/editor/usePublishChecklist';
 import type { CampgroundSave } from '@/lib/curator/editor/useSaveCampground';
 import { BasicsSection } from './BasicsSection';
 import { NoteField } from './NoteField';
@@ -23,11 +22,10 @@ interface EditorSectionsProps {
   id: string;
   campground?: CuratorCampground;
   save: CampgroundSave;
-  canPublish: boolean;
 }
 
 /** The scrolling body of the editor. What publishing needs comes first. */
-export function EditorSections({ id, campground, save, canPublish }: EditorSectionsProps) {
+export function EditorSections({ id, campground, save }: EditorSectionsProps) {
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ComponentRef<typeof ScreenScrollView>>(null);
   const sectionOffsetsRef = useRef<Partial<Record<EditorSection, number>>>({});
@@ -40,10 +38,16 @@ export function EditorSections({ id, campground, save, canPublish }: EditorSecti
     scrollViewRef.current?.scrollTo({ y: sectionOffsetsRef.current[section], animated: !isMotionReduced });
   }
 
+  const revealRefusal = useEffectEvent((error: unknown) => {
+    const section = findSectionForError(error);
+    if (section) scrollToSection(section);
+  });
+  useEffect(() => revealRefusal(save.error), [save.error]);
+
   return (
     <ScreenScrollView ref={scrollViewRef}>
       <PublishChecklist
-        state={campground?.state}
+        campground={campground}
         hasTriedPublishing={save.hasTriedPublishing}
         onSelect={scrollToSection}
       />
@@ -72,15 +76,6 @@ export function EditorSections({ id, campground, save, canPublish }: EditorSecti
       </Section>
       <PhotosEditor campground={campground ?? null} onSaveDraft={() => save.submitForm('save')} />
       {campground && <CuratorReviewsSection campground={campground} />}
-      {canPublish && (
-        <Button
-          label="Publish and add another"
-          variant="tinted"
-          icon="duplicate-outline"
-          disabled={save.pendingIntent !== null}
-          onPress={() => save.submitForm('publishAndAddAnother')}
-        />
-      )}
     </ScreenScrollView>
   );
 }

@@ -6,7 +6,7 @@ export function ConflictNotice({ message, onDiscard }: { message: string; onDisc
     <Notice
       tone="warning"
       icon="git-merge-outline"
-      message={`${message} Your edits are still here, on top of the latest version. Check them and save again.`}
+      message={`${message} We kept your edits. Check and save again.`}
       action={{ label: 'Discard my edits', onPress: onDiscard }}
     />
   );

@@ -46,7 +46,9 @@ export function LocationMap() {
       <Touchable aria-label="Pick on map" onPress={() => setIsPicking(true)} style={styles.overlay}>
         <Row style={styles.pill}>
           <Icon name="locate-outline" size={16} />
-          <Text variant="supportStrong">Pick on map</Text>
+          <Text variant="supportStrong" maxFontSizeMultiplier={1.3}>
+            Pick on map
+          </Text>
         </Row>
       </Touchable>
       {isPicking && (
@@ -73,7 +75,9 @@ const useStyles = createThemedStyles((colors) => ({
   overlay: { alignItems: 'flex-end', flex: 1, padding: SPACING.sm },
   pill: {
     backgroundColor: colors.surface,
+    borderColor: colors.border,
     borderRadius: RADIUS.pill,
+    borderWidth: 1,
     boxShadow: FLOATING_SHADOW,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,

@@ -66,7 +66,7 @@ export function MapPicker({ initialCamera, sources, onPick, onClose }: MapPicker
           <View style={styles.pinLayer}>
             <View style={styles.pinTip} />
             <View style={styles.pin}>
-              <Icon name="location-sharp" size={PIN_SIZE} color="accent" />
+              <Icon name="location-sharp" size={PIN_SIZE} />
             </View>
           </View>
           <View style={styles.attribution}>
@@ -94,6 +94,6 @@ const useStyles = createThemedStyles((colors) => ({
   map: { backgroundColor: colors.surfaceMuted, flex: 1 },
   pinLayer: { alignItems: 'center', inset: 0, justifyContent: 'center', pointerEvents: 'none', position: 'absolute' },
   pin: { position: 'absolute', transform: [{ translateY: -PIN_SIZE / 2 }] },
-  pinTip: { backgroundColor: colors.text, borderRadius: RADIUS.pill, height: 6, width: 6 },
+  pinTip: { backgroundColor: colors.accent, borderRadius: RADIUS.pill, height: 6, width: 6 },
   attribution: { bottom: SPACING.sm, left: GUTTER, position: 'absolute' },
 }));

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
-import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Section } from '@/components/ui/Section';
@@ -40,7 +39,6 @@ export function CodeStep({ email }: { email: string }) {
   return (
     <>
       <ScreenScrollView>
-        <IconTile icon="mail-outline" tone="accent" />
         <Section title="Check your email">
           <Text color="textSecondary">
             If <Text variant="bodyStrong">{email}</Text> belongs to a curator, a code is on its way.

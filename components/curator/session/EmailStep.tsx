@@ -35,7 +35,11 @@ export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }: EmailS
   return (
     <FormProvider {...form}>
       <ScreenScrollView>
-        <Illustration name={isSessionExpired ? 'night' : 'river'} style={styles.illustration} />
+        <Illustration
+          name={isSessionExpired ? 'night' : 'river'}
+          contentPosition="bottom"
+          style={styles.illustration}
+        />
         <Section title={isSessionExpired ? 'Your session ended' : 'Keep the catalog rolling'}>
           <Text color="textSecondary">
             {isSessionExpired
@@ -63,5 +67,5 @@ export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }: EmailS
 }
 
 const styles = StyleSheet.create({
-  illustration: { aspectRatio: 2, borderRadius: RADIUS.card },
+  illustration: { aspectRatio: 1.8, borderRadius: RADIUS.card },
 });

@@ -1,15 +1,31 @@
 import { useWatch } from 'react-hook-form';
+import type { ApiSchemas } from '@/lib/api/types';
+import { hasErrorCode } from '@/lib/curator/api/hasErrorCode';
 import { useFormCoordinates } from '@/lib/curator/location/formCoordinates';
 import type { CampgroundFormValues } from './campgroundForm';
 
 export type EditorSection = 'basics' | 'location' | 'trails';
 
-export interface ChecklistItem {
+type PublishErrorCode = ApiSchemas['PublishError']['code'];
+
+/** Where the curator resolves each refusal to publish. */
+const SECTION_BY_ERROR_CODE: Record<PublishErrorCode, EditorSection> = {
+  hookup_required: 'basics',
+  coordinates_required: 'location',
+  trail_required: 'trails',
+  ride_access_required: 'trails',
+};
+
+interface ChecklistItem {
   isMet: boolean;
   metLabel: string;
   unmetLabel: string;
-  /** Where the curator resolves the item. */
   section: EditorSection;
+}
+
+/** Returns the section that resolves `error`, or undefined unless it is a refusal to publish. */
+export function findSectionForError(error: unknown): EditorSection | undefined {
+  return Object.entries(SECTION_BY_ERROR_CODE).find(([code]) => hasErrorCode(error, code))?.[1];
 }
 
 /** Previews the publish conditions on the unsaved form. The server checks them again, and its answer is final. */

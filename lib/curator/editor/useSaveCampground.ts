@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { getData } from '@/lib/api/client';
 import { hasErrorCode } from '@/lib/curator/api/hasErrorCode';
 import { useCuratorApi } from '@/lib/curator/api/useCuratorApi';
@@ -10,7 +11,7 @@ import { showToast } from '@/lib/feedback/toast';
 import { toFormValues, type CampgroundBody } from './campgroundForm';
 import type { CampgroundForm } from './useCampgroundForm';
 
-export type SaveIntent = 'save' | 'publish' | 'publishAndAddAnother';
+type SaveIntent = 'save' | 'publish' | 'publishAndAddAnother';
 
 interface SaveRequest {
   intent: SaveIntent;
@@ -73,16 +74,22 @@ export function useSaveCampground(
     });
   }, [error, getValues, reset, subscribe]);
 
+  function submitForm(intent: SaveIntent): Promise<void> {
+    return form.handleSubmit(
+      (body) => {
+        Keyboard.dismiss();
+        mutate({ intent, body });
+      },
+      () => showToast('Check the marked fields.', { tone: 'error' }),
+    )();
+  }
+
   return {
     error,
     dismissError: reset,
     hasTriedPublishing,
     pendingIntent: isPending ? variables.intent : null,
-    submitForm: (intent: SaveIntent) =>
-      form.handleSubmit(
-        (body) => mutate({ intent, body }),
-        () => showToast('Check the highlighted fields.', { tone: 'error' }),
-      )(),
+    submitForm,
     /** Repeats the request that was refused with `reconfirmation_required`. */
     reconfirmRideAccess: () => variables && mutate({ ...variables, rideAccessReconfirmed: true }),
   };

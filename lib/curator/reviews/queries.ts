@@ -8,7 +8,7 @@ import { showToast } from '@/lib/feedback/toast';
 import type { ReviewFormValues } from '@/lib/reviews/reviewForm';
 import { useReviewerStore } from '@/lib/reviews/reviewerStore';
 
-const PAGE_SIZE = 5;
+const PAGE_SIZE = 3;
 
 export function useCuratorReviewPages(id: string) {
   const api = useCuratorApi();
