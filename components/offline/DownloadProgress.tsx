@@ -15,8 +15,8 @@ export function DownloadProgress({ phase }: { phase: 'catalog' | 'maps' }) {
   return (
     <View>
       <ListRow
-        title={phase === 'catalog' ? 'Updating campgrounds…' : 'Downloading maps…'}
-        subtitle={phase === 'catalog' ? 'Maps are next' : mapProgress}
+        title={phase === 'catalog' ? 'Syncing…' : 'Saving maps…'}
+        subtitle={phase === 'catalog' ? 'Campgrounds first, then maps' : mapProgress}
         leading={<Icon name="download-outline" color="accent" />}
         trailing={<Button variant="text" label="Cancel" aria-label="Cancel download" onPress={cancelDownload} />}
       />
