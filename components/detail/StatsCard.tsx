@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -7,12 +7,9 @@ import type { Stat } from '@/lib/detail/stats';
 import { SPACING } from '@/lib/theme/tokens';
 import { createThemedStyles } from '@/lib/theme/useTheme';
 
-const COMPACT_WIDTH = 375;
-
 /** Key figures side by side. Their text scales less than body text, so that three columns fit. */
 export function StatsCard({ stats }: { stats: Stat[] }) {
   const styles = useStyles();
-  const figureVariant = useWindowDimensions().width < COMPACT_WIDTH ? 'title' : 'figure';
   return (
     <Card style={styles.card}>
       {stats.map(({ value, caption, description, color, icon, isPhrase }, index) => (
@@ -24,9 +21,9 @@ export function StatsCard({ stats }: { stats: Stat[] }) {
           style={[styles.stat, index > 0 && styles.divided]}
         >
           <Row gap="xs" style={styles.value}>
-            {icon && <Icon name={icon} size={18} color={color} />}
+            {icon && <Icon name={icon} size={16} color={color} />}
             <Text
-              variant={figureVariant}
+              variant="figure"
               color={color}
               align="center"
               maxFontSizeMultiplier={1}
@@ -46,9 +43,9 @@ export function StatsCard({ stats }: { stats: Stat[] }) {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: SPACING.md },
-  stat: { flexGrow: 1, flexShrink: 1, minWidth: 92, paddingHorizontal: SPACING.xs },
+  stat: { flexGrow: 1, flexShrink: 1, minWidth: 95, paddingHorizontal: SPACING.xs },
   divided: { borderLeftColor: colors.border, borderLeftWidth: 1 },
   value: { justifyContent: 'center', minHeight: 34 },
-  valueText: { flexShrink: 1 },
-  phrase: { fontSize: 20, lineHeight: 22 },
+  valueText: { flexShrink: 1, fontSize: 26 },
+  phrase: { fontSize: 19, lineHeight: 20 },
 }));

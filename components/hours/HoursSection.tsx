@@ -2,16 +2,18 @@ import { useMemo } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import type { Campground } from '@/lib/catalog/types';
-import { isSeasonCurrent, splitIntoSeasons } from '@/lib/hours/seasons';
+import { isSeasonCurrent, sortByNextStart, splitIntoSeasons } from '@/lib/hours/seasons';
 import { useLocalTime } from '@/lib/hours/useLocalTime';
 import { SeasonHoursCard } from './SeasonHoursCard';
 
-/** The week of each season, the current one first. */
+/** The week of each season, from the current or the next one. */
 export function HoursSection({ campground: { hours, timeZone } }: { campground: Campground }) {
   const localTime = useLocalTime(timeZone);
   const seasons = useMemo(() => splitIntoSeasons(hours ?? []), [hours]);
   const currentSeason = seasons.find((season) => localTime && isSeasonCurrent(season, localTime.date));
-  const otherSeasons = seasons.filter((season) => season !== currentSeason);
+  const otherSeasons = (localTime ? sortByNextStart(seasons, localTime.date) : seasons).filter(
+    (season) => season !== currentSeason,
+  );
   const zoneName = localTime?.zoneName ?? 'Local time';
 
   return (

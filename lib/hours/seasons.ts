@@ -38,6 +38,15 @@ export function isSeasonCurrent({ ranges }: Season, date: Date): boolean {
   return ranges.length === 0 || ranges.some((range) => isInRange(toMonthDay(date), range));
 }
 
+/** Orders `seasons` by their next start after `date`. */
+export function sortByNextStart(seasons: Season[], date: Date): Season[] {
+  const todayIndex = MONTH_DAYS.indexOf(toMonthDay(date));
+  const countDaysUntil = ({ start }: DateRange) =>
+    (MONTH_DAYS.indexOf(start) - todayIndex + MONTH_DAYS.length) % MONTH_DAYS.length;
+  const countDaysUntilStart = ({ ranges }: Season) => Math.min(...ranges.map(countDaysUntil));
+  return [...seasons].sort((first, second) => countDaysUntilStart(first) - countDaysUntilStart(second));
+}
+
 function joinAcrossNewYear(ranges: DateRange[]): DateRange[] {
   const [first, last] = [ranges[0], ranges.at(-1)];
   if (first?.start !== '01-01' || last?.end !== '12-31') return ranges;

@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns';
 import { capture } from './capture';
 import { expect, findCampground, test } from '../e2e/support/fixtures';
 import { buildHours, EVERY_DAY } from '../factories/hours';
@@ -113,4 +114,27 @@ test('detail while loading', async ({ page, openApp, apiUrl }) => {
   await openApp(`/campground/${id}`);
   await expect(page.getByRole('progressbar', { name: 'Loading campground' })).toBeVisible();
   await capture(page, 'detail-loading');
+});
+
+test('detail while Premium is unconfirmed', async ({ page, openApp, apiUrl }) => {
+  const { id } = await findCampground(apiUrl);
+  await openApp(`/campground/${id}`, { plan: 'yearly' });
+  await expect(page.getByRole('heading', { name: 'Hours' })).toBeVisible();
+  await page.clock.setSystemTime(addDays(new Date(), 8));
+  await openApp(`/campground/${id}`, { store: 'fail' });
+  await expect(page.getByText(/Connect to confirm Premium/)).toBeVisible();
+  await capture(page, 'detail-unconfirmed', { extraHeight: 900 });
+});
+
+test('detail of a bookmark that is no longer listed', async ({ page, openApp, apiUrl }) => {
+  const { id, name } = await findCampground(apiUrl);
+  await openApp(`/campground/${id}`);
+  await page.getByRole('button', { name: `Bookmark ${name}` }).click();
+  await interceptCatalog(page, apiUrl, (catalog) => ({ ...catalog, removedCampgroundIds: [id] }));
+  // A clock change would disturb the running animation of the bookmark's toast.
+  await page.goto('about:blank');
+  await page.clock.setSystemTime(addDays(new Date(), 2));
+  await openApp(`/campground/${id}`);
+  await expect(page.getByText(/^No longer listed/)).toBeVisible();
+  await capture(page, 'detail-no-longer-listed');
 });

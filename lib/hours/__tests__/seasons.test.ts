@@ -1,4 +1,4 @@
-import { splitIntoSeasons } from '@/lib/hours/seasons';
+import { sortByNextStart, splitIntoSeasons } from '@/lib/hours/seasons';
 import { buildHours, EVERY_DAY } from '@/test/factories/hours';
 
 it('gives year-round hours no date range', () => {
@@ -33,4 +33,13 @@ it('lists both ranges of a season that another one interrupts', () => {
     { start: '05-01', end: '05-31' },
     { start: '09-01', end: '10-31' },
   ]);
+});
+
+it('orders seasons by their next start', () => {
+  const spring = buildHours([1], '09:00-17:00', ['04-15', '05-31']);
+  const fall = buildHours([1], '10:00-16:00', ['09-01', '10-31']);
+
+  const seasons = sortByNextStart(splitIntoSeasons([...spring, ...fall]), new Date(2027, 6, 2));
+
+  expect(seasons.map((season) => season.hours)).toEqual([fall, spring]);
 });
