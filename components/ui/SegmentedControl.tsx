@@ -28,7 +28,12 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             style={styles.touchArea}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="supportStrong" color={isSelected ? 'text' : 'textSecondary'} align="center">
+              <Text
+                variant="supportStrong"
+                color={isSelected ? 'text' : 'textSecondary'}
+                align="center"
+                maxFontSizeMultiplier={1.6}
+              >
                 {option.label}
               </Text>
             </View>
@@ -56,5 +61,9 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,
   },
-  selected: { backgroundColor: colors.surface, borderColor: colors.border, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.12)' },
+  selected: {
+    backgroundColor: colors.surfaceRaised,
+    borderColor: colors.border,
+    boxShadow: '0 1px 3px rgba(0, 0, 0, 0.12)',
+  },
 }));

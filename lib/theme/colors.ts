@@ -4,6 +4,8 @@ const LIGHT_COLORS = {
   background: '#F7F8F6',
   surface: '#FFFFFF',
   surfaceMuted: '#EFF1EE',
+  /** A selected segment, above `surfaceMuted`. */
+  surfaceRaised: '#FFFFFF',
   text: '#111412',
   textSecondary: '#4F5752',
   textMuted: '#646D67',
@@ -38,6 +40,7 @@ const DARK_COLORS: Colors = {
   background: '#0C0E0D',
   surface: '#171B18',
   surfaceMuted: '#222723',
+  surfaceRaised: '#414943',
   text: '#F7F8F6',
   textSecondary: '#C4CAC5',
   textMuted: '#A4ADA6',
