@@ -79,7 +79,8 @@ test('acceptance check 10: Trails stays collapsed when the sheet reopens', async
 const CLOSE_ACTIONS = {
   Apply: (page) => page.getByRole('button', { name: /^Apply/ }).click(),
   'the Close button': (page) => page.getByRole('button', { name: 'Close', exact: true }).click(),
-  'a press on the backdrop': (page) => page.mouse.click(195, 20),
+  'a press on the backdrop': (page) =>
+    page.getByRole('button', { name: 'Close sheet' }).click({ position: { x: 195, y: 20 } }),
   'a drag on the handle': async (page) => {
     const { y } = await getSheet(page).boundingBox();
     await dragMouse(page, [195, y - 12], [195, y + 600]);
