@@ -5,9 +5,9 @@ import type { Search } from '@/lib/search/useSearch';
 /** Says why the name matches come from the device instead of the server. */
 export function NameSearchNotice({ search: { isOnline, names, retry } }: { search: Search }) {
   const hasCatalog = useCatalogStore((state) => state.catalog !== null);
-  const fallback = hasCatalog ? 'Searching what’s saved on this phone.' : 'No campgrounds are saved on this phone yet.';
+  const fallback = hasCatalog ? 'Searching saved campgrounds.' : 'No campgrounds are saved on this phone yet.';
 
-  if (!isOnline) return <Notice icon="cloud-offline-outline" message={`You’re offline. ${fallback}`} />;
+  if (!isOnline) return <Notice icon="cloud-offline-outline" message={`Offline. ${fallback}`} />;
   if (!names.error) return null;
   return (
     <Notice

@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { joinDetails } from '@/lib/format/joinDetails';
 import type { SearchResult } from '@/lib/search/searchResults';
-import { splitByMatch } from '@/lib/search/splitByMatch';
+import { splitByMatch, type TextSegment } from '@/lib/search/splitByMatch';
 import { SPACING } from '@/lib/theme/tokens';
 import { TYPOGRAPHY } from '@/lib/theme/typography';
 import { useTheme } from '@/lib/theme/useTheme';
@@ -17,9 +17,24 @@ interface SearchResultRowProps {
   onPress: () => void;
 }
 
+function renderSegments(segments: TextSegment[]) {
+  return segments.map(({ text, isMatch }, index) =>
+    isMatch ? (
+      <NativeText key={index} style={styles.match}>
+        {text}
+      </NativeText>
+    ) : (
+      text
+    ),
+  );
+}
+
 export function SearchResultRow({ result, query, isLoading, onPress }: SearchResultRowProps) {
   const { colors } = useTheme();
   const { title, subtitle, icon, tone } = result;
+  const titleSegments = splitByMatch(title, query);
+  // A campground can match by its town alone, which the subtitle then shows in bold.
+  const isTitleMatch = titleSegments.some((segment) => segment.isMatch);
   return (
     <Touchable
       aria-label={joinDetails([title, subtitle], ', ')}
@@ -29,19 +44,9 @@ export function SearchResultRow({ result, query, isLoading, onPress }: SearchRes
     >
       <IconTile icon={icon} tone={tone} />
       <View style={styles.labels}>
-        <Text variant="bodyLarge">
-          {splitByMatch(title, query).map(({ text, isMatch }, index) =>
-            isMatch ? (
-              <NativeText key={index} style={styles.match}>
-                {text}
-              </NativeText>
-            ) : (
-              text
-            ),
-          )}
-        </Text>
+        <Text variant="bodyLarge">{renderSegments(titleSegments)}</Text>
         <Text variant="caption" color="textMuted">
-          {subtitle}
+          {isTitleMatch ? subtitle : renderSegments(splitByMatch(subtitle, query))}
         </Text>
       </View>
       {isLoading && <ActivityIndicator aria-hidden color={colors.accent} />}

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
@@ -23,12 +24,15 @@ export function SearchResults({ search, opener }: { search: Search; opener: Sear
   const hasPlacesSection = placeResults.length > 0 || places.isPending || places.isUnavailable;
 
   if (!names.isPending && !names.error && campgroundResults.length + trailResults.length === 0 && !hasPlacesSection) {
+    // The wrapper stops the message from centering in the screen, where the keyboard would cover it.
     return (
-      <EmptyState
-        icon="search"
-        title={NO_MATCH_MESSAGE}
-        message="Check the spelling, or try a nearby town, a state or a ZIP code."
-      />
+      <View>
+        <EmptyState
+          icon="search"
+          title={NO_MATCH_MESSAGE}
+          message="Check the spelling, or try a nearby town, a state or a ZIP code."
+        />
+      </View>
     );
   }
 

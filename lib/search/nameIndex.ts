@@ -19,7 +19,7 @@ interface NameDocument<Item> {
 
 type FindDocuments<Item> = (text: string, options: SearchOptions) => NameDocument<Item>[];
 
-export type NameSearch<Item> = (query: string, limit: number) => Item[];
+type NameSearch<Item> = (query: string, limit: number) => Item[];
 
 function isSelective(word: string): boolean {
   return word.length >= MIN_SELECTIVE_WORD_LENGTH && !COMMON_WORDS.some((commonWord) => commonWord.startsWith(word));

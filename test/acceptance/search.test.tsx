@@ -52,6 +52,14 @@ describe('results', () => {
     expect(screen.getByText('Tunn')).toHaveStyle({ fontFamily: TYPOGRAPHY.headline.fontFamily });
   });
 
+  it('shows the town in bold when only the town matches', async () => {
+    await launchSearch();
+
+    await typeQuery('norw');
+
+    expect(screen.getAllByText('Norw')[0]).toHaveStyle({ fontFamily: TYPOGRAPHY.headline.fontFamily });
+  });
+
   it('shows the length, surface and campground count of a trail', async () => {
     await launchSearch();
 

@@ -2,13 +2,8 @@
 import { useImperativeHandle, useState } from 'react';
 import { Pressable } from 'react-native';
 
-export const {
-  BottomSheetModalProvider,
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  BottomSheetView,
-  BottomSheetTextInput,
-} = jest.requireActual('@gorhom/bottom-sheet/mock');
+export const { BottomSheetModalProvider, BottomSheetBackdrop, BottomSheetScrollView } =
+  jest.requireActual('@gorhom/bottom-sheet/mock');
 
 export function BottomSheetModal({ ref, children, onDismiss }) {
   const [isPresented, setIsPresented] = useState(false);
