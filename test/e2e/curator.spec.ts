@@ -1,6 +1,6 @@
 import { signInAsCurator, signInThroughScreens } from './support/curator';
 import { expect, test } from './support/fixtures';
-import { getMarkers } from './support/map';
+import { getMarkers, waitForMaps } from './support/map';
 
 test.use({ database: 'empty', permissions: ['geolocation'], geolocation: { latitude: 43.7167, longitude: -91.9771 } });
 
@@ -96,4 +96,51 @@ test('an edit conflict keeps the changes of both curators', async ({ page, openA
   await expect
     .poll(() => callApi('GET', `/curator/campgrounds/${id}`))
     .toMatchObject({ town: 'Hill City', website: 'https://www.example.com' });
+});
+
+test('a create whose response was lost is retried without a duplicate', async ({ page, openApp, apiUrl }) => {
+  const callApi = await signInAsCurator(page, apiUrl);
+  await openApp('/curator/campground/new');
+  await typeInto(page, 'Name', 'Aspen Siding');
+  await page.route(`${apiUrl}/curator/campgrounds`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Can’t reach Rackless.');
+
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('heading', { name: 'Edit campground' })).toBeVisible();
+  expect(await callApi('GET', '/curator/campgrounds')).toMatchObject({ totalCount: 1 });
+});
+
+test('a published campground is unpublished, then deleted', async ({ page, openApp, apiUrl }) => {
+  await signInAsCurator(page, apiUrl);
+  await openApp('/curator');
+  await publishCampgroundWithNewTrail(page);
+  await getButton(page, /^Aspen Siding, /).click();
+
+  await getButton(page, 'More actions').click();
+  await getButton(page, /^Unpublish, /).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await getButton(page, 'More actions').click();
+  await getButton(page, /^Delete, /).click();
+  await getButton(page, 'Delete campground').click();
+
+  await expect(page.getByText('Start the catalog')).toBeVisible();
+});
+
+test('a pin moved in the map picker is saved once ride access is reconfirmed', async ({ page, openApp, apiUrl }) => {
+  const callApi = await signInAsCurator(page, apiUrl);
+  const campground = { name: 'Aspen Siding', lat: 43.7, lon: -91.9, rideAccessVerified: true };
+  const { id } = await callApi('POST', '/curator/campgrounds', campground);
+  await openApp(`/curator/campground/${id}`);
+
+  await getButton(page, 'Pick on map').click();
+  await page.getByLabel('Map for picking the location').click({ position: { x: 320, y: 400 } });
+  await waitForMaps(page);
+  await getButton(page, 'Use this location').click();
+  await expect(page.getByLabel('Town', { exact: true })).not.toBeEmpty();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Yes, they can').click();
+
+  await expect.poll(async () => (await callApi('GET', `/curator/campgrounds/${id}`)).lon).toBeGreaterThan(-91.85);
 });

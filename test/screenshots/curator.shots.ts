@@ -46,7 +46,7 @@ test('curator editor of a new campground', async ({ page, openApp, apiUrl }) => 
 
   await getButton(page, /^Add Elroy/).click();
   await page.getByRole('switch', { name: 'Ride access verified' }).click();
-  await capture(page, 'curator-editor-ready', { extraHeight: 3000 });
+  await capture(page, 'curator-editor-ready', { extraHeight: 2200 });
 
   await getButton(page, 'Pick on map').click();
   await page.getByRole('searchbox', { name: /^Jump/ }).fill('sparta');

@@ -68,7 +68,7 @@ export function EditorSections({ id, campground, save }: EditorSectionsProps) {
             hint="Leave off unless it’s confirmed."
           />
         </Card>
-        <NoteField name="hookupNote" label="Hookup details" placeholder="30 and 50 amp, rigs to 45 ft" />
+        <NoteField name="hookupNote" label="Hookup details" placeholder="Example: 30 and 50 amp, rigs to 45 ft" />
       </Section>
       <HoursSection savedTimeZone={campground?.timeZone} />
       <Section title="Contact">

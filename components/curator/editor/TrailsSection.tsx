@@ -27,7 +27,7 @@ export function TrailsSection({ verifiedAt }: { verifiedAt?: string | null }) {
       <NoteField
         name="rideAccessNote"
         label="How to reach the trail"
-        placeholder="Gate behind site 14 opens onto the path"
+        placeholder="Example: gate behind site 14 opens onto the path"
       />
     </Section>
   );
