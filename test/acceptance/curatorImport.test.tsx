@@ -23,7 +23,7 @@ async function openImport({ rows = ROWS, imports = [] as PastImport[] } = {}) {
     newCount: countRows('new'),
     duplicateCount: countRows('duplicate'),
     invalidCount: countRows('invalid'),
-    ignoredColumns: ['Elevation', 'Fee'],
+    ignoredColumns: ['Elevation', 'Fee', 'Agency', 'Sites', 'Source'],
     rows,
   }));
   await app.launch('/curator/import');
@@ -54,12 +54,13 @@ it('sends the bearer token, and leaves the content type to the uploader', async 
   expect(app.services.uploader.upload.mock.calls[0][0].headers).toEqual({ authorization: `Bearer ${STORED_TOKEN}` });
 });
 
-it('names the ignored columns', async () => {
+it('names every ignored column on request', async () => {
   await openImport();
-
   await chooseFile();
 
-  expect(screen.getByText('Ignored columns: Elevation, Fee')).toBeOnTheScreen();
+  await press('button', '1 more');
+
+  expect(screen.getByText('Ignored columns: Elevation, Fee, Agency, Sites, Source')).toBeOnTheScreen();
 });
 
 it('filters the preview to the invalid rows', async () => {
@@ -87,6 +88,16 @@ it('saves only after the confirmation', async () => {
 
   expect(app.listDryRunValues()).toEqual(['true', 'false']);
   expect(screen.getByText('1 draft added')).toBeOnTheScreen();
+});
+
+it('leads to the console after an import', async () => {
+  await openImport();
+  await chooseFile();
+  await press('button', 'Import 1 draft');
+
+  await press('button', 'Done');
+
+  expect(screen).toHavePathname('/curator');
 });
 
 it('offers no import when no row is new', async () => {

@@ -1,13 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import { capture } from './capture';
 import { signInAsCurator } from '../e2e/support/curator';
 import { expect, findCampground, test } from '../e2e/support/fixtures';
 import { buildCameraJpeg, buildGpx, chooseFiles } from '../e2e/support/uploads';
-import { capture } from './capture';
 
-const CSV = `Name,Latitude,Longitude,Phone,Elevation,Fee
+const CSV = `Name,Latitude,Longitude,Phone,Elevation,Fee,Agency,Sites,Source
 Aspen Siding Camp,43.93,-103.57,(605) 555-0142,1520,30
 Bluff Spring Campground and Riverside Cabins at the Old Depot,43.55,-92.01,call the office,410,25
-Aspen Siding Campground,43.931,-103.571,,1520,30
+ASPEN SIDING CAMP,43.931,-103.571,,1520,30
 Cedar Switch Camp,,-92.56,,180,20
 ,44.1,-90.2,,,
 Heron Bend RV Resort,42.96,-90.13,,370,45`;
@@ -115,7 +116,7 @@ test.describe('empty catalog', () => {
       -92.13 + index / 140,
     ]);
     await chooseFiles(page, 'Add a route', { 'root-river.gpx': buildGpx(points) });
-    await expect(page.getByText(/This route measures/)).toBeVisible();
+    await expect(page.getByText(/The route is/)).toBeVisible();
     await capture(page, 'curator-trail-route');
   });
 
@@ -141,6 +142,17 @@ test.describe('empty catalog', () => {
     await chooseFiles(page, 'Choose a CSV file', { 'midwest-campgrounds.csv': CSV });
     await expect(page.getByText(/no new campgrounds/)).toBeVisible();
     await capture(page, 'curator-import-nothing-new');
+
+    await page.route('**/curator/imports?*', () => undefined);
+    await chooseFiles(page, 'Choose another file', { 'midwest-campgrounds.csv': CSV });
+    await capture(page, 'curator-import-uploading');
+  });
+
+  test('trail that does not load', async ({ page, openApp, apiUrl }) => {
+    await signInAsCurator(page, apiUrl);
+    await openApp(`/curator/trail/${randomUUID()}`);
+    await expect(page.getByText('Couldn’t load this trail')).toBeVisible();
+    await capture(page, 'curator-trail-error');
   });
 
   test('photos', async ({ page, openApp, apiUrl }) => {

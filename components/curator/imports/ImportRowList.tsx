@@ -3,12 +3,12 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardListRow } from '@/components/curator/lists/CardListRow';
 import { Chip } from '@/components/ui/Chip';
-import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { groupImportRows } from '@/lib/curator/imports/rowFilters';
 import type { ImportResult } from '@/lib/curator/imports/types';
 import { GUTTER, SPACING } from '@/lib/theme/tokens';
+import { IgnoredColumnsNotice } from './IgnoredColumnsNotice';
 import { ImportCounts } from './ImportCounts';
 import { ImportRowItem } from './ImportRowItem';
 
@@ -31,10 +31,8 @@ export function ImportRowList({ fileName, result }: { fileName: string; result: 
             {fileName}
           </Text>
           <ImportCounts result={result} />
-          {result.ignoredColumns.length > 0 && (
-            <Notice message={`Ignored columns: ${result.ignoredColumns.join(', ')}`} />
-          )}
-          <Row wrap role="radiogroup" aria-label="Rows to show" style={styles.filters}>
+          {result.ignoredColumns.length > 0 && <IgnoredColumnsNotice columnNames={result.ignoredColumns} />}
+          <Row wrap role="radiogroup" aria-label="Rows to show">
             {groups.map((group, index) => (
               <Chip
                 key={group.label}
@@ -59,5 +57,4 @@ export function ImportRowList({ fileName, result }: { fileName: string; result: 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.lg, paddingHorizontal: GUTTER },
   header: { gap: SPACING.md, paddingVertical: SPACING.sm },
-  filters: { rowGap: 0 },
 });

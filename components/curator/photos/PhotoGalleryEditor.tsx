@@ -1,11 +1,9 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { CuratorCampground } from '@/lib/curator/campgrounds/states';
 import { MAX_PHOTOS, usePhotoUploads } from '@/lib/curator/photos/usePhotoUploads';
 import { SPACING } from '@/lib/theme/tokens';
-import { PhotoDetails } from './PhotoDetails';
 import { PhotoGrid } from './PhotoGrid';
 import { PhotoUploadRow } from './PhotoUploadRow';
 
@@ -13,18 +11,10 @@ import { PhotoUploadRow } from './PhotoUploadRow';
 export function PhotoGalleryEditor({ campground }: { campground: CuratorCampground }) {
   const { photos } = campground;
   const { uploads, canAddPhotos, addPhotos, retryUpload } = usePhotoUploads(campground);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const selectedPhoto = photos.find(({ id }) => id === selectedId);
 
   return (
     <View style={styles.editor}>
-      <PhotoGrid
-        photos={photos}
-        selectedId={selectedId}
-        onSelect={setSelectedId}
-        onAdd={canAddPhotos ? addPhotos : undefined}
-      />
-      {selectedPhoto && <PhotoDetails key={selectedPhoto.id} photo={selectedPhoto} photos={photos} />}
+      <PhotoGrid photos={photos} onAdd={canAddPhotos ? addPhotos : undefined} />
       {uploads.length > 0 && (
         <Card layout="rows">
           {uploads.map((upload) => (

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { ServerPhoto } from '@/components/photos/ServerPhoto';
 import { Icon } from '@/components/ui/Icon';
@@ -8,52 +9,69 @@ import { getBearerHeaders } from '@/lib/curator/session/sessionStore';
 import { joinDetails } from '@/lib/format/joinDetails';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 import { createThemedStyles } from '@/lib/theme/useTheme';
+import { PhotoDetails } from './PhotoDetails';
 
 interface PhotoGridProps {
   photos: Photo[];
-  selectedId: string | null;
-  onSelect: (id: string | null) => void;
   /** Omitted when the campground has no room for more photos. */
   onAdd?: () => void;
 }
 
-export function PhotoGrid({ photos, selectedId, onSelect, onAdd }: PhotoGridProps) {
+const COLUMN_COUNT = 3;
+
+export function PhotoGrid({ photos, onAdd }: PhotoGridProps) {
   const styles = useStyles();
-  return (
-    <View style={styles.grid}>
-      {photos.map(({ id, caption }, index) => (
-        <Touchable
-          key={id}
-          aria-label={joinDetails([`Photo ${index + 1} of ${photos.length}`, caption], ': ')}
-          aria-expanded={id === selectedId}
-          onPress={() => onSelect(id === selectedId ? null : id)}
-          style={[styles.cell, id === selectedId && styles.selectedCell]}
-        >
-          <ServerPhoto photoId={id} size="thumbnail" headers={getBearerHeaders()} style={styles.tile} />
-          {index === 0 && (
-            <Text variant="captionStrong" color="onAccent" maxFontSizeMultiplier={1.3} style={styles.coverLabel}>
-              Cover
-            </Text>
-          )}
-        </Touchable>
-      ))}
-      {onAdd && (
-        <Touchable aria-label="Add photos" onPress={onAdd} style={styles.cell}>
-          <View style={[styles.tile, styles.addTile]}>
-            <Icon name="images-outline" size={24} color="accent" />
-            <Text variant="captionStrong" color="accent" align="center" maxFontSizeMultiplier={1.3}>
-              Add photos
-            </Text>
-          </View>
-        </Touchable>
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedPhoto = photos.find(({ id }) => id === selectedId);
+
+  const cells = photos.map(({ id, caption }, index) => (
+    <Touchable
+      key={id}
+      aria-label={joinDetails([`Photo ${index + 1} of ${photos.length}`, caption], ': ')}
+      aria-expanded={id === selectedId}
+      onPress={() => setSelectedId(id === selectedId ? null : id)}
+      style={[styles.cell, id === selectedId && styles.selectedCell]}
+    >
+      <ServerPhoto photoId={id} size="thumbnail" headers={getBearerHeaders()} style={styles.tile} />
+      {index === 0 && (
+        <Text variant="captionStrong" color="onAccent" maxFontSizeMultiplier={1.3} style={styles.coverLabel}>
+          Cover
+        </Text>
       )}
-    </View>
-  );
+    </Touchable>
+  ));
+
+  if (onAdd) {
+    cells.push(
+      <Touchable key="add" aria-label="Add photos" onPress={onAdd} style={styles.cell}>
+        <View style={[styles.tile, styles.addTile]}>
+          <Icon name="images-outline" size={24} color="accent" />
+          <Text variant="captionStrong" color="accent" align="center" maxFontSizeMultiplier={1.3}>
+            Add photos
+          </Text>
+        </View>
+      </Touchable>,
+    );
+  }
+
+  if (selectedPhoto) {
+    // Directly below the photo's row, because the end of a long gallery is off the screen.
+    const nextRowIndex = Math.floor(photos.indexOf(selectedPhoto) / COLUMN_COUNT) + 1;
+    const details = (
+      <View key={`details-${selectedPhoto.id}`} style={styles.details}>
+        <PhotoDetails photo={selectedPhoto} photos={photos} />
+      </View>
+    );
+    cells.splice(nextRowIndex * COLUMN_COUNT, 0, details);
+  }
+
+  return <View style={styles.grid}>{cells}</View>;
 }
 
 const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { borderColor: 'transparent', borderRadius: RADIUS.field + 4, borderWidth: 2, padding: 2, width: '33.33%' },
+  details: { padding: SPACING.xs, width: '100%' },
   selectedCell: { borderColor: colors.accent },
   tile: { aspectRatio: 1, borderRadius: RADIUS.field, width: '100%' },
   addTile: { alignItems: 'center', backgroundColor: colors.accentTint, gap: SPACING.xs, justifyContent: 'center' },

@@ -16,5 +16,5 @@ export function RouteLengthNotice({ routeLengthMiles }: { routeLengthMiles: numb
     );
   }
   const onPress = () => setValue('lengthMiles', text, { shouldDirty: true, shouldValidate: true });
-  return <Notice message={`This route measures ${text} ${units}.`} action={{ label: 'Use as length', onPress }} />;
+  return <Notice message={`The route is ${text} ${units}.`} action={{ label: 'Use as length', onPress }} />;
 }

@@ -2,30 +2,20 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UploadErrorNotice } from '@/components/curator/uploads/UploadErrorNotice';
 import { UploadProgress } from '@/components/curator/uploads/UploadProgress';
-import { MapPreview } from '@/components/map/MapPreview';
+import { RouteMap } from '@/components/trail/RouteMap';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import type { Campground } from '@/lib/catalog/types';
 import type { CuratorTrail } from '@/lib/curator/trails/types';
 import { MAX_ROUTE_MEGABYTES, useTrailRoute } from '@/lib/curator/trails/useTrailRoute';
-import { calculateBounds } from '@/lib/map/geometry';
-import { buildTrailSource } from '@/lib/map/sources/trailSource';
 import { SPACING } from '@/lib/theme/tokens';
-import { useTheme } from '@/lib/theme/useTheme';
-import { decodeRoute } from '@/lib/trails/decodeRoute';
 import { RouteLengthNotice } from './RouteLengthNotice';
 
-const MAX_PREVIEW_ZOOM = 13;
-
-function RoutePreview({ routePolylines }: Pick<CuratorTrail, 'routePolylines'>) {
-  const { scheme } = useTheme();
-  const sources = useMemo(() => [buildTrailSource([{ routePolylines }], scheme)], [routePolylines, scheme]);
-  const bounds = calculateBounds(decodeRoute({ routePolylines }).flat());
-  return <MapPreview label="Trail route" bounds={bounds} sources={sources} maxZoom={MAX_PREVIEW_ZOOM} />;
-}
+const NO_CAMPGROUNDS: Campground[] = [];
 
 interface RouteSectionProps {
   trail: CuratorTrail | null;
@@ -35,6 +25,7 @@ interface RouteSectionProps {
 export function RouteSection({ trail, runWithSavedTrail }: RouteSectionProps) {
   const route = useTrailRoute();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const trails = useMemo(() => (trail ? [trail] : []), [trail]);
   const hasRoute = trail !== null && trail.routePolylines.length > 0;
   const removeButton = (
     <Button
@@ -49,7 +40,7 @@ export function RouteSection({ trail, runWithSavedTrail }: RouteSectionProps) {
   return (
     <Section title="Route" action={hasRoute && removeButton}>
       <Card layout="rows">
-        {hasRoute && <RoutePreview routePolylines={trail.routePolylines} />}
+        {hasRoute && <RouteMap label="Trail route" trails={trails} campgrounds={NO_CAMPGROUNDS} />}
         {route.uploadFraction === null ? (
           <ListRow
             title={hasRoute ? 'Replace route' : 'Add a route'}
