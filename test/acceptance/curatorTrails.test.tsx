@@ -1,41 +1,13 @@
 import { act, screen } from 'expo-router/testing-library';
 import { updatePreferences } from '@/lib/preferences/preferencesStore';
-import { buildCuratorTrail } from '../factories/curatorTrail';
-import { addTrailRoutes } from '../fakes/trailRoutes';
 import { advanceTime } from '../support/createTestApp';
-import { createCuratorApp, fillField, signIn, UNAUTHORIZED_FAULT } from '../support/curator';
-import { setPickedDocument } from '../support/pickDocument';
+import { fillField, signIn, UNAUTHORIZED_FAULT } from '../support/curator';
 import { press } from '../support/press';
+import { fillRequiredFields, launchWithTrails, openEditor, spur } from '../support/trailEditor';
 
-jest.mock('expo-document-picker');
-
-const spur = buildCuratorTrail({ name: 'Depot Spur', lengthMiles: 2, description: '', campgroundCount: 3 });
-const river = buildCuratorTrail({ name: 'River Trail', lengthMiles: 20 });
 const STALE_FAULT = {
   rejection: { status: 409, code: 'stale_revision', message: 'Depot Spur was changed after you opened it.' },
 };
-
-async function launchWithTrails(path: string, initialTrails = [spur, river]) {
-  const app = createCuratorApp();
-  const trails = addTrailRoutes(app.api, app.catalog, initialTrails);
-  await app.launch(path);
-  await advanceTime();
-  const getLastUpdate = () => app.api.getRequests('put', '/curator/trails/{id}').at(-1).body;
-  return { ...app, trails, getLastUpdate };
-}
-
-const openEditor = () => launchWithTrails(`/curator/trail/${spur.id}`);
-
-async function fillRequiredFields() {
-  await fillField('Name', 'Root River Trail');
-  await fillField('Length in miles', '42');
-  await press('radio', 'Paved');
-}
-
-async function uploadRoute() {
-  setPickedDocument('spur.gpx');
-  await press('button', /^Add a route/);
-}
 
 describe('trail list', () => {
   it('narrows the trails by name', async () => {
@@ -187,99 +159,5 @@ describe('trail editor', () => {
     await press('button', 'Delete');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
-  });
-});
-
-describe('route', () => {
-  it('suggests the length of an uploaded route', async () => {
-    await openEditor();
-    await uploadRoute();
-
-    await press('button', 'Use as length');
-
-    expect(screen.getByLabelText('Length in miles')).toHaveDisplayValue('32.4');
-  });
-
-  it('saves earlier input under the revision of the upload', async () => {
-    const app = await openEditor();
-    await fillField('Name', 'Depot Connector');
-    await uploadRoute();
-
-    await press('button', 'Save trail');
-
-    expect(app.getLastUpdate()).toMatchObject({ name: 'Depot Connector', revision: 2 });
-  });
-
-  it('saves a new trail before it uploads the route', async () => {
-    const app = await launchWithTrails('/curator/trail/new', []);
-    await fillRequiredFields();
-
-    await uploadRoute();
-
-    expect([...app.trails.values()]).toMatchObject([
-      { name: 'Root River Trail', routePolylines: [expect.any(String)] },
-    ]);
-  });
-
-  it('shows why a file was refused, without a retry', async () => {
-    const app = await openEditor();
-    const message = 'Choose a GPX or GeoJSON file.';
-    app.api.setFault('post', '/curator/trails/{id}/route', {
-      rejection: { status: 400, code: 'invalid_file', message, fieldErrors: { file: message } },
-    });
-
-    await uploadRoute();
-
-    expect(screen.getByText(message)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
-  });
-
-  it('removes the route after a confirmation', async () => {
-    await openEditor();
-    await uploadRoute();
-    await press('button', 'Remove route');
-
-    await press('button', 'Remove from map');
-
-    expect(screen.queryByRole('button', { name: 'Expand map: Trail route' })).toBeNull();
-  });
-});
-
-describe('links', () => {
-  it('previews the connected length through a linked trail', async () => {
-    const lake = buildCuratorTrail({ name: 'Lake Loop', lengthMiles: 8, connectedTrailIds: [river.id] });
-    await launchWithTrails(`/curator/trail/${spur.id}/links`, [spur, { ...river, connectedTrailIds: [lake.id] }, lake]);
-
-    await press('checkbox', /^River Trail/);
-
-    expect(screen.getByLabelText('About 30 mi connected, across 3 trails')).toBeOnTheScreen();
-  });
-
-  it('does not offer the trail itself', async () => {
-    await launchWithTrails(`/curator/trail/${spur.id}/links`);
-
-    expect(screen.getAllByRole('checkbox')).toHaveLength(1);
-  });
-
-  it('keeps a link that another curator added meanwhile', async () => {
-    const app = await launchWithTrails(`/curator/trail/${spur.id}/links`);
-    await press('checkbox', /^River Trail/);
-    app.trails.set(spur.id, { ...spur, connectedTrailIds: ['other-trail'], revision: 2 });
-
-    await press('button', 'Save links');
-
-    expect(app.getLastUpdate()).toMatchObject({ connectedTrailIds: ['other-trail', river.id], revision: 2 });
-  });
-
-  it('returns to the editor with its unsaved input and the new total', async () => {
-    await openEditor();
-    await fillField('Name', 'Depot Connector');
-    await press('button', /^Link trails/);
-    await press('checkbox', /^River Trail/);
-
-    await press('button', 'Save links');
-
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Depot Connector');
-    expect(screen.getByLabelText('About 22 mi connected, across 2 trails')).toBeOnTheScreen();
   });
 });
