@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useState } from 'react';
@@ -6,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { BackgroundTasks } from '@/components/navigation/BackgroundTasks';
 import { RootNavigator } from '@/components/navigation/RootNavigator';
+import { SheetProvider } from '@/components/ui/SheetProvider';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { createQueryClient } from '@/lib/api/createQueryClient';
 import { useIsAppReady } from '@/lib/lifecycle/useIsAppReady';
@@ -24,9 +24,9 @@ export default function RootLayout() {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
-          <BottomSheetModalProvider>
+          <SheetProvider>
             <RootNavigator />
-          </BottomSheetModalProvider>
+          </SheetProvider>
           <BackgroundTasks />
           <ToastHost />
         </QueryClientProvider>

@@ -7,6 +7,8 @@ module.exports = {
   scheme: expo.scheme,
   userInterfaceStyle: expo.userInterfaceStyle,
   platforms: [...expo.platforms, 'web'],
+  ios: { bundleIdentifier: expo.ios.bundleIdentifier },
+  android: { package: expo.android.package },
   web: { bundler: 'metro', output: 'single' },
   extra: { apiPort: process.env.PORT ?? '4000' },
 };

@@ -13,7 +13,7 @@ import { useCatalogRefresh } from '@/lib/catalog/useCatalogRefresh';
 import { useFilterStore } from '@/lib/filters/filterStore';
 import { useFilteredEntries } from '@/lib/filters/useFilteredEntries';
 import { formatCount } from '@/lib/format/count';
-import { useLocationStore } from '@/lib/location/locationStore';
+import { useLocationPermissionStore } from '@/lib/location/locationStore';
 import { calculateDistanceMiles, toLngLat } from '@/lib/map/geometry';
 import { useSettledCamera } from '@/lib/map/mapStore';
 import { GUTTER, SPACING } from '@/lib/theme/tokens';
@@ -24,7 +24,7 @@ export function CampgroundList() {
   const entries = useFilteredEntries();
   const filters = useFilterStore();
   const { center } = useSettledCamera();
-  const origin = useLocationStore((state) => state.isDenied) ? null : center;
+  const origin = useLocationPermissionStore((state) => state.isDenied) ? null : center;
   const sortedEntries = useMemo(
     () => (origin ? sortByDistance(entries, origin) : sortByName(entries)),
     [entries, origin],

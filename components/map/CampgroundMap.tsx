@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useCatalogEntry, useCatalogIndex } from '@/lib/catalog/catalogStore';
 import type { CatalogEntry } from '@/lib/catalog/types';
-import { useLocationStore } from '@/lib/location/locationStore';
+import { usePositionStore } from '@/lib/location/locationStore';
 import { revealCampground, moveMap, selectCampground, useMapStore } from '@/lib/map/mapStore';
 import { resolveMarkerPress } from '@/lib/map/resolveMarkerPress';
 import { buildCampgroundSources, buildSelectedPinSource } from '@/lib/map/sources/campgroundSources';
@@ -25,7 +25,7 @@ export function CampgroundMap({ entries, size, padding }: CampgroundMapProps) {
   const { scheme } = useTheme();
   const { reachableTrails } = useCatalogIndex();
   const selected = useCatalogEntry(useMapStore((state) => state.selectedCampgroundId))?.campground;
-  const position = useLocationStore((state) => state.position);
+  const position = usePositionStore((state) => state.position);
   const { camera, handleCameraChange } = useMapTabCamera(size, padding);
   const [stack, setStack] = useState({ isOpen: false, campgroundIds: [] as string[] });
 
@@ -52,7 +52,7 @@ export function CampgroundMap({ entries, size, padding }: CampgroundMapProps) {
     <>
       <ThemedMap
         label="Map of campgrounds. The List tab shows the same campgrounds."
-        sources={[trailSource, positionSource, ...campgroundSources, selectedSource]}
+        sources={[trailSource, ...campgroundSources, positionSource, selectedSource]}
         camera={camera}
         onCameraChange={handleCameraChange}
         onPress={() => selectCampground(null)}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { showToast } from '@/lib/feedback/toast';
-import { LOCATION_FAILURE_MESSAGES, locateDevice, useLocationStore } from '@/lib/location/locationStore';
+import { LOCATION_FAILURE_MESSAGES, locateDevice, useLocationPermissionStore } from '@/lib/location/locationStore';
 import { moveMap } from '@/lib/map/mapStore';
 import { useTheme } from '@/lib/theme/useTheme';
 
@@ -11,7 +11,7 @@ const LOCATE_ZOOM = 8;
 
 export function LocateButton() {
   const { colors } = useTheme();
-  const isDenied = useLocationStore((state) => state.isDenied);
+  const isDenied = useLocationPermissionStore((state) => state.isDenied);
   const [isLocating, setIsLocating] = useState(false);
 
   async function handlePress() {

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -14,11 +14,14 @@ const TABS: { routeName: string; label: string; icon: IconName; selectedIcon: Ic
   { routeName: 'settings', label: 'Settings', icon: 'settings-outline', selectedIcon: 'settings' },
 ];
 
+// The inset of the iOS home indicator has spare room, while Android's navigation buttons fill theirs.
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : SPACING.sm;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const selectedRouteName = state.routes[state.index]?.name;
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom - SPACING.sm, SPACING.xs) }]}>
+    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, SPACING.xs) }]}>
       {TABS.map(({ routeName, label, icon, selectedIcon }) => {
         const isSelected = routeName === selectedRouteName;
         const color = isSelected ? 'accent' : 'textMuted';

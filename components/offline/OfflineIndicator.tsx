@@ -17,7 +17,7 @@ export function OfflineIndicator() {
   return (
     <Row role="status" style={styles.pill}>
       <Icon name="cloud-offline-outline" size={15} color="textSecondary" />
-      <Text variant="captionStrong" color="textSecondary" aria-live="polite" style={styles.label}>
+      <Text variant="captionStrong" color="textSecondary" accessibilityLiveRegion="polite" style={styles.label}>
         Offline · Synced {syncAge.toLowerCase()}
       </Text>
     </Row>

@@ -40,7 +40,7 @@ export function PhotoViewer({ title, photos, initialIndex }: PhotoViewerProps) {
           <Text role="heading" variant="headline" color="onAccent" numberOfLines={1} align="center">
             {title}
           </Text>
-          <Text aria-live="polite" variant="caption" color="onAccent" align="center">
+          <Text accessibilityLiveRegion="polite" variant="caption" color="onAccent" align="center">
             {index + 1} of {photos.length}
           </Text>
         </View>

@@ -45,7 +45,7 @@ export function SearchResults({ search, opener }: { search: Search; opener: Sear
         ) : names.isPending ? (
           <Skeleton label="Searching campgrounds" height={SKELETON_ROW_HEIGHT} />
         ) : (
-          <Text color="textSecondary" aria-live="polite">
+          <Text color="textSecondary" accessibilityLiveRegion="polite">
             {NO_MATCH_MESSAGE}
           </Text>
         )}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/lib/feedback/useAnnouncement';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -13,6 +14,7 @@ export interface FieldProps {
 
 /** A form control with its label above, and its hint or error below. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="supportStrong" color="textSecondary">

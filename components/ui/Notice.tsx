@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/lib/feedback/useAnnouncement';
 import { TONES, type Tone } from '@/lib/theme/colors';
 import type { IconName } from '@/lib/theme/icons';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/tokens';
@@ -19,11 +20,12 @@ export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps)
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   const isError = tone === 'error';
+  useAnnouncement(isError ? message : undefined);
   return (
     <View role={isError ? 'alert' : 'status'} style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={icon ?? (isError ? 'alert-circle' : 'information-circle-outline')} size={18} color={foreground} />
       <View style={styles.body}>
-        <Text variant="support" color={foreground} aria-live="polite" style={styles.message}>
+        <Text variant="support" color={foreground} style={styles.message}>
           {message}
         </Text>
         {action && <Button variant="text" {...action} />}

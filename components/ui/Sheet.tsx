@@ -13,6 +13,7 @@ import { GUTTER, RADIUS, SPACING } from '@/lib/theme/tokens';
 import { createThemedStyles } from '@/lib/theme/useTheme';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { useOpenSheetCount } from './SheetProvider';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -77,6 +78,7 @@ export function Sheet({ isOpen, onClose, title, children, footer, isContentDragg
   const insets = useSafeAreaInsets();
   const { modalRef, handleDismiss } = useModalPresentation(isOpen, onClose);
   useHardwareBack(isOpen, onClose);
+  useOpenSheetCount(isOpen);
 
   const paddingBottom = Math.max(insets.bottom, SPACING.lg);
   const dialogProps = {

@@ -1,7 +1,7 @@
 import { AppRoot } from '@/AppRoot';
-import { createBrowserServices } from './createBrowserServices';
 import { PhoneFrame } from './PhoneFrame';
 import { applyPhoneStyles } from './applyPhoneStyles';
+import { createBrowserServices } from './createBrowserServices';
 
 const MIN_FRAMED_WIDTH = 600;
 

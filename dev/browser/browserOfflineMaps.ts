@@ -1,5 +1,5 @@
 import { addProtocol, type RequestParameters } from 'maplibre-gl';
-import { DEFAULT_TIMEOUT_MS } from '@/lib/api/fetchWithTimeout';
+import { PROGRESS_TIMEOUT_MS } from '@/lib/network/runWithProgressTimeout';
 import type { OfflineMaps, PackStatus } from '@/lib/offline/types';
 import { listPackUrls } from './listPackUrls';
 
@@ -11,7 +11,7 @@ const BATCH_SIZE = 24;
 async function loadIntoCache(cache: Cache, url: string): Promise<Response> {
   const cachedResponse = await cache.match(url);
   if (cachedResponse) return cachedResponse;
-  const response = await fetch(url, { signal: AbortSignal.timeout(DEFAULT_TIMEOUT_MS) });
+  const response = await fetch(url, { signal: AbortSignal.timeout(PROGRESS_TIMEOUT_MS) });
   if (!response.ok) throw new Error(`GET ${url} responded with status ${response.status}`);
   const body = await response.blob();
   await cache.put(url, new Response(body));

@@ -1,4 +1,4 @@
-import { runWithProgressTimeout } from '@/lib/photos/runWithProgressTimeout';
+import { runWithProgressTimeout } from '@/lib/network/runWithProgressTimeout';
 import type { PhotoCache, PhotoRequest } from '@/lib/photos/types';
 
 const CACHE_NAME = 'photos';
@@ -7,12 +7,12 @@ const CACHE_NAME = 'photos';
 const objectUrlsByKey = new Map<string, string>();
 
 function downloadPhoto({ url, headers }: PhotoRequest): Promise<Blob> {
-  return runWithProgressTimeout(async ({ signal, onProgress }) => {
+  return runWithProgressTimeout(async ({ signal, reportProgress }) => {
     const response = await fetch(url, { headers, signal });
     if (!response.ok) throw new Error(`GET ${url} responded with status ${response.status}`);
     const progressStream = new TransformStream({
       transform(chunk, controller) {
-        onProgress();
+        reportProgress();
         controller.enqueue(chunk);
       },
     });

@@ -1,3 +1,5 @@
+import { ProgressTimeoutError } from '@/lib/network/runWithProgressTimeout';
+
 export interface ApiErrorBody {
   code: string;
   /** Written for the user. */
@@ -20,9 +22,9 @@ export class ApiError extends Error {
   }
 }
 
-/** Creates the error of a request that got no response. */
-export function createConnectionError(isTimeout: boolean): ApiError {
-  return isTimeout
+/** Throws the `ApiError` of a request that ended in `cause` instead of a response. */
+export function throwConnectionError(cause: unknown): never {
+  throw cause instanceof ProgressTimeoutError
     ? new ApiError(0, { code: 'timeout', message: 'That took too long. Check your signal and try again.' })
     : new ApiError(0, { code: 'network', message: 'Can’t reach Rackless. Check your signal and try again.' });
 }

@@ -4,16 +4,16 @@ import { getReceiptHeaders } from '@/lib/entitlements/entitlementStore';
 import { useServices } from '@/lib/services/ServicesContext';
 import type { Services } from '@/lib/services/types';
 import { ApiError, GENERIC_ERROR_MESSAGE, type ApiErrorBody } from './ApiError';
-import { DEFAULT_TIMEOUT_MS, fetchWithTimeout } from './fetchWithTimeout';
+import { fetchWithTimeout } from './fetchWithTimeout';
 import type { paths } from './schema';
 
 export type Api = Client<paths>;
 
 /** Creates a typed client that sends the purchase receipt, if there is one, with every request. */
-export function createApi(services: Pick<Services, 'apiBaseUrl' | 'fetch'>, timeoutMs = DEFAULT_TIMEOUT_MS): Api {
+export function createApi(services: Pick<Services, 'apiBaseUrl' | 'fetch'>): Api {
   const api = createClient<paths>({
     baseUrl: services.apiBaseUrl,
-    fetch: (request) => fetchWithTimeout(services.fetch, request, timeoutMs),
+    fetch: (request) => fetchWithTimeout(services.fetch, request),
   });
   api.use({
     onRequest({ request }) {

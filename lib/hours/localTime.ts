@@ -26,10 +26,15 @@ export function getLocalTime(instant: Date, timeZone: string): LocalTime | null 
     return null;
   }
   const getPart = (type: Intl.DateTimeFormatPartTypes) => parts.find((part) => part.type === type)?.value ?? '';
+  // Hermes on iOS splits the zone's name into one part per word.
+  const zoneParts = parts.slice(parts.findIndex((part) => part.type === 'timeZoneName'));
   return {
     date: new Date(Number(getPart('year')), Number(getPart('month')) - 1, Number(getPart('day')), 12),
     time: `${getPart('hour').padStart(2, '0')}:${getPart('minute')}`,
     // The name labels the hours of every season, so it omits the offset that is in effect now.
-    zoneName: getPart('timeZoneName').replace(/ (Standard|Daylight) /, ' '),
+    zoneName: zoneParts
+      .map((part) => part.value)
+      .join('')
+      .replace(/ (Standard|Daylight) /, ' '),
   };
 }

@@ -3,6 +3,7 @@ import { loadCachedCatalog } from '@/lib/catalog/catalogStore';
 import { useEntitlementStore } from '@/lib/entitlements/entitlementStore';
 import { useFilterStore } from '@/lib/filters/filterStore';
 import { useFilterSectionStore } from '@/lib/filters/sectionStore';
+import { useLocationPermissionStore } from '@/lib/location/locationStore';
 import { useViewportStore } from '@/lib/map/mapStore';
 import { usePreferencesStore } from '@/lib/preferences/preferencesStore';
 import { useReviewerStore } from '@/lib/reviews/reviewerStore';
@@ -14,6 +15,7 @@ const PERSISTED_STORES = [
   useFilterStore,
   useFilterSectionStore,
   useViewportStore,
+  useLocationPermissionStore,
   useReviewerStore,
   useRecentSearchStore,
 ];

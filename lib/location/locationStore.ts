@@ -7,18 +7,21 @@ import {
   requestForegroundPermissionsAsync,
   type LocationObject,
 } from 'expo-location';
+import { z } from 'zod';
 import { create } from 'zustand';
 import type { LngLat } from '@/lib/map/types';
+import { createPersistedStore } from '@/lib/storage/createPersistedStore';
 
 const POSITION_TIMEOUT_MS = 10_000;
 
-interface LocationState {
-  isDenied: boolean;
-  /** The position from the latest `locateDevice` call. */
-  position: LngLat | null;
-}
+/** Stored, because Android reports one refusal and an expired "only this time" grant alike. */
+export const useLocationPermissionStore = createPersistedStore(
+  'locationPermission',
+  z.object({ isDenied: z.boolean().catch(false) }),
+);
 
-export const useLocationStore = create<LocationState>(() => ({ isDenied: false, position: null }));
+/** The position from the latest `locateDevice` call. */
+export const usePositionStore = create<{ position: LngLat | null }>(() => ({ position: null }));
 
 export const LOCATION_FAILURE_MESSAGES = {
   denied: 'Location is off for Rackless. You can allow it in your phone’s settings.',
@@ -29,12 +32,16 @@ export const LOCATION_FAILURE_MESSAGES = {
 type LocateResult = { position: LngLat; failure?: undefined } | { failure: keyof typeof LOCATION_FAILURE_MESSAGES };
 
 function setPermissionStatus(status: string): void {
-  useLocationStore.setState(status === 'denied' ? { isDenied: true, position: null } : { isDenied: false });
+  const isDenied = status === 'denied';
+  if (isDenied !== useLocationPermissionStore.getState().isDenied) useLocationPermissionStore.setState({ isDenied });
+  if (isDenied) usePositionStore.setState({ position: null });
 }
 
 /** Reads the permission without prompting, since the user can change it in the system settings. */
 export async function refreshLocationPermission(): Promise<void> {
-  setPermissionStatus((await getForegroundPermissionsAsync()).status);
+  const { status, canAskAgain } = await getForegroundPermissionsAsync();
+  const mayBeExpiredGrant = status === 'denied' && canAskAgain;
+  if (!mayBeExpiredGrant) setPermissionStatus(status);
 }
 
 /** `getCurrentPositionAsync` can hang, so this resolves to null after POSITION_TIMEOUT_MS. */
@@ -63,6 +70,6 @@ export async function locateDevice({ isPrecise = false } = {}): Promise<LocateRe
   if (!location) return { failure: 'unavailable' };
 
   const position: LngLat = [location.coords.longitude, location.coords.latitude];
-  useLocationStore.setState({ position });
+  usePositionStore.setState({ position });
   return { position };
 }

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useCatalogIndex } from '@/lib/catalog/catalogStore';
+import type { CatalogEntry } from '@/lib/catalog/types';
 import { fitCamera, NORTH_AMERICA_CAMERA } from './camera';
 import { calculateBounds, toLngLat } from './geometry';
 import { useMapStore, useViewportStore, type CameraTarget } from './mapStore';
-import type { CatalogEntry } from '@/lib/catalog/types';
 import type { MapCamera, Padding, Size } from './types';
 
 function getLaunchTarget(entries: CatalogEntry[]): CameraTarget | null {

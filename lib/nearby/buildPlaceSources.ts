@@ -19,7 +19,6 @@ export function buildPlaceSources(places: NearbyPlace[], scheme: ColorScheme): M
       'icon-image': `cluster-${scheme}`,
       'icon-size': MARKER_DIAMETER / MARKER_IMAGE_SIZE,
       'icon-allow-overlap': true,
-      'icon-padding': 0,
       // Where markers overlap, the nearest place is on top, and its number is the one that shows.
       'symbol-sort-key': ['-', 0, ['get', 'number']],
     },

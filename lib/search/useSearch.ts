@@ -1,21 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { getData, useApi } from '@/lib/api/client';
 import { useIsOnline } from '@/lib/network/connectivity';
+import { useDebouncedValue } from './useDebouncedValue';
 import { useLocalSearch } from './useLocalSearch';
 
 const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 100;
-const DEBOUNCE_MS = 200;
-
-function useDebouncedValue<Value>(value: Value): Value {
-  const [debouncedValue, setDebouncedValue] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [value]);
-  return debouncedValue;
-}
 
 /**
  * Searches names and places for `query`. The device answers each keystroke, and the server's answer replaces that one.

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-import { runWithProgressTimeout } from '@/lib/photos/runWithProgressTimeout';
+import { runWithProgressTimeout } from '@/lib/network/runWithProgressTimeout';
 import type { PhotoCache, PhotoRequest } from '@/lib/photos/types';
 
 // The OS may purge Paths.cache, and viewed photos must stay available offline.
@@ -14,8 +14,12 @@ async function downloadPhoto({ key, url, headers }: PhotoRequest, destination: F
   const startGeneration = generation;
   const temporaryName = `${randomUUID()}.partial`;
   try {
-    const file = await runWithProgressTimeout((options) =>
-      File.downloadFileAsync(url, new File(Paths.cache, temporaryName), { headers, ...options }),
+    const file = await runWithProgressTimeout(({ signal, reportProgress }) =>
+      File.downloadFileAsync(url, new File(Paths.cache, temporaryName), {
+        headers,
+        signal,
+        onProgress: () => reportProgress(),
+      }),
     );
     if (generation !== startGeneration) throw new Error(`The photo cache was cleared during the download of "${key}"`);
     getDirectory().create({ idempotent: true });

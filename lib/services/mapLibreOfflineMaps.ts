@@ -1,5 +1,5 @@
 import { OfflineManager, type OfflinePack } from '@maplibre/maplibre-react-native';
-import { DEFAULT_TIMEOUT_MS } from '@/lib/api/fetchWithTimeout';
+import { PROGRESS_TIMEOUT_MS } from '@/lib/network/runWithProgressTimeout';
 import type { MapRegion, OfflineMaps, PackDownloadOptions, PackStatus } from '@/lib/offline/types';
 
 const POLL_INTERVAL_MS = 250;
@@ -40,7 +40,7 @@ async function waitUntilComplete(pack: OfflinePack, { signal, onProgress }: Pack
     onProgress(status);
     if (status.isComplete) return;
     if (status.fraction !== previousFraction) stalledMs = 0;
-    if (stalledMs >= DEFAULT_TIMEOUT_MS) throw new Error(`Pack ${pack.id} made no progress for ${stalledMs} ms`);
+    if (stalledMs >= PROGRESS_TIMEOUT_MS) throw new Error(`Pack ${pack.id} made no progress for ${stalledMs} ms`);
     previousFraction = status.fraction;
     await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
     stalledMs += POLL_INTERVAL_MS;

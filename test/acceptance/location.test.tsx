@@ -41,6 +41,24 @@ it('shows the locate button again after permission is granted in the system sett
   expect(queryLocateButton()).toBeOnTheScreen();
 });
 
+it('keeps the locate button after a one-time grant expires', async () => {
+  Object.assign(deviceLocation, { status: 'denied', canAskAgain: true });
+
+  await launchMap();
+
+  expect(queryLocateButton()).toBeOnTheScreen();
+});
+
+it('remembers a refusal at the prompt after a restart', async () => {
+  Object.assign(deviceLocation, { promptResult: 'denied', canAskAgain: true });
+  const app = await launchMap();
+  await press('button', 'Show my location');
+
+  await app.restart();
+
+  expect(queryLocateButton()).not.toBeOnTheScreen();
+});
+
 it('says when location services are off', async () => {
   deviceLocation.hasServicesEnabled = false;
   await launchMap();

@@ -117,6 +117,14 @@ it('explains each hookup type in the guide', async () => {
   expect(screen.getAllByText(/^(Water, power and sewer|Power or water|Dry camping)\. /)).toHaveLength(3);
 });
 
+it('hides the screen behind an open sheet from screen readers', async () => {
+  await launchApp(content);
+
+  await press('button', 'Hookup guide');
+
+  expect(screen.queryByRole('tab', { name: 'List' })).not.toBeOnTheScreen();
+});
+
 it('draws only the trails that connect to a published campground', async () => {
   await launchApp({ ...content, trails: [trail, buildTrail({ routePolylines: [ROUTE] })] });
 

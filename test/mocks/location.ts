@@ -1,5 +1,6 @@
 const DEFAULT_LOCATION = {
   status: 'undetermined',
+  canAskAgain: false,
   /** The user's answer to the permission prompt. */
   promptResult: 'granted',
   hasServicesEnabled: true,
@@ -20,7 +21,8 @@ export const Accuracy = { Balanced: 3, High: 4 };
 export const hasServicesEnabledAsync = async () => deviceLocation.hasServicesEnabled;
 
 export async function getForegroundPermissionsAsync() {
-  return { status: deviceLocation.status, granted: deviceLocation.status === 'granted' };
+  const { status, canAskAgain } = deviceLocation;
+  return { status, canAskAgain, granted: status === 'granted' };
 }
 
 export async function requestForegroundPermissionsAsync() {

@@ -1,6 +1,6 @@
+import { capture } from './capture';
 import { expect, findCampground, test } from '../e2e/support/fixtures';
 import { clickMarker, jumpMapTo } from '../e2e/support/map';
-import { capture } from './capture';
 
 test('map and list', async ({ page, openApp, apiUrl }) => {
   await openApp();

@@ -1,11 +1,11 @@
 import { act, screen } from 'expo-router/testing-library';
 import type { Feature } from 'geojson';
 import type { MapCamera } from '@/lib/map/types';
-import { cameraMethods } from '../mocks/mapLibre';
 import { advanceTime } from './createTestApp';
+import { cameraMethods } from '../mocks/mapLibre';
 
 export function getSourceFeatures(sourceId: string): Feature[] {
-  return screen.getByTestId(`map-source-${sourceId}`).props.data.features;
+  return screen.getByTestId(`map-source-${sourceId}`, { includeHiddenElements: true }).props.data.features;
 }
 
 export function getPinNames() {

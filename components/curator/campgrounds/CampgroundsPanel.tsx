@@ -5,9 +5,9 @@ import { ListSearchField } from '@/components/curator/lists/ListSearchField';
 import { PagedList } from '@/components/curator/lists/PagedList';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
-import { useDebouncedValue } from '@/lib/curator/api/useDebouncedValue';
 import { useCampgroundPages } from '@/lib/curator/campgrounds/queries';
 import type { CampgroundState } from '@/lib/curator/campgrounds/states';
+import { useDebouncedValue } from '@/lib/search/useDebouncedValue';
 import { CampgroundRow } from './CampgroundRow';
 import { StateFilter } from './StateFilter';
 

@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { SheetProvider } from '@/components/ui/SheetProvider';
 import { useSignOut } from '@/lib/curator/session/useSignOut';
 import { SignInScreen } from './SignInScreen';
 
@@ -20,7 +20,7 @@ export function ExpiredSessionModal() {
     >
       {/* A modal is a separate native window, so its sheet needs providers of its own. */}
       <GestureHandlerRootView>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <SignInScreen isSessionExpired onBack={() => setIsConfirming(true)} />
           <ConfirmSheet
             isOpen={isConfirming}
@@ -32,7 +32,7 @@ export function ExpiredSessionModal() {
             onConfirm={signOut}
             onClose={() => setIsConfirming(false)}
           />
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </GestureHandlerRootView>
     </Modal>
   );

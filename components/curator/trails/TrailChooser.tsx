@@ -6,13 +6,13 @@ import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { useDebouncedValue } from '@/lib/curator/api/useDebouncedValue';
 import { describeTrail } from '@/lib/curator/trails/describeTrail';
 import { useTrailPages } from '@/lib/curator/trails/queries';
 import type { Coordinates, CuratorTrail, TrailListItem } from '@/lib/curator/trails/types';
 import { formatDistance } from '@/lib/format/distance';
 import { joinDetails } from '@/lib/format/joinDetails';
 import { useUnits } from '@/lib/preferences/preferencesStore';
+import { useDebouncedValue } from '@/lib/search/useDebouncedValue';
 import { NewTrailForm } from './NewTrailForm';
 
 const MAX_RESULTS = 4;

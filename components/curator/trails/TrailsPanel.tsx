@@ -4,8 +4,8 @@ import { ListSearchField } from '@/components/curator/lists/ListSearchField';
 import { PagedList } from '@/components/curator/lists/PagedList';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
-import { useDebouncedValue } from '@/lib/curator/api/useDebouncedValue';
 import { useTrailPages } from '@/lib/curator/trails/queries';
+import { useDebouncedValue } from '@/lib/search/useDebouncedValue';
 import { TrailListRow } from './TrailListRow';
 
 const NO_TRAILS_STATE = {

@@ -7,10 +7,10 @@ import { useServices } from '@/lib/services/ServicesContext';
 export const CURATOR_QUERY_KEY = 'curator';
 
 /** Returns a client that sends the curator's bearer token, and asks for a new sign-in after a 401. */
-export function useCuratorApi(timeoutMs?: number): Api {
+export function useCuratorApi(): Api {
   const services = useServices();
   return useMemo(() => {
-    const api = createApi(services, timeoutMs);
+    const api = createApi(services);
     api.use({
       onRequest({ request }) {
         Object.entries(getBearerHeaders()).forEach(([name, value]) => request.headers.set(name, value));
@@ -20,5 +20,5 @@ export function useCuratorApi(timeoutMs?: number): Api {
       },
     });
     return api;
-  }, [services, timeoutMs]);
+  }, [services]);
 }

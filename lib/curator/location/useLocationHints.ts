@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { getData } from '@/lib/api/client';
 import { CURATOR_QUERY_KEY, useCuratorApi } from '@/lib/curator/api/useCuratorApi';
-import { useDebouncedValue } from '@/lib/curator/api/useDebouncedValue';
 import type { CampgroundFormValues } from '@/lib/curator/editor/campgroundForm';
+import { useDebouncedValue } from '@/lib/search/useDebouncedValue';
 import { useFormCoordinates } from './formCoordinates';
 import type { Coordinates } from './parseCoordinatePair';
 

@@ -1,5 +1,5 @@
-import { createConnectionError } from '@/lib/api/ApiError';
-import { DEFAULT_TIMEOUT_MS } from '@/lib/api/fetchWithTimeout';
+import { throwConnectionError } from '@/lib/api/ApiError';
+import { runWithProgressTimeout } from '@/lib/network/runWithProgressTimeout';
 import type { LocalFile, Uploader } from './types';
 
 /** 1 Mbit/s. */
@@ -13,38 +13,26 @@ export interface UploadOptions {
   processingMs?: number;
 }
 
-/** Sends `file` to the URL of `request`, with its headers. It times out after DEFAULT_TIMEOUT_MS without progress. */
-export async function uploadWithTimeout(
+/** Sends `file` to the URL of `request`, with its headers. It times out when progress stalls. */
+export function uploadWithTimeout(
   uploader: Uploader,
   request: Request,
   file: LocalFile,
   { fields = {}, onProgress, processingMs = 0 }: UploadOptions,
 ): Promise<Response> {
-  const controller = new AbortController();
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  function restartTimer(extraMs = 0) {
-    clearTimeout(timer);
-    timer = setTimeout(() => controller.abort(), DEFAULT_TIMEOUT_MS + extraMs);
-  }
-
-  restartTimer();
-  try {
-    return await uploader.upload({
+  return runWithProgressTimeout(({ signal, reportProgress }) =>
+    uploader.upload({
       url: request.url,
       headers: Object.fromEntries(request.headers),
       fields,
       file,
-      signal: controller.signal,
+      signal,
       onUploadProgress(sentBytes, totalBytes) {
         onProgress(sentBytes / totalBytes);
         // Bytes count as sent once the OS has buffered them, and it reports no progress while that buffer drains.
-        restartTimer(sentBytes < totalBytes ? 0 : totalBytes / SLOW_BYTES_PER_MS + processingMs);
+        reportProgress(sentBytes < totalBytes ? 0 : totalBytes / SLOW_BYTES_PER_MS + processingMs);
       },
-      onDownloadProgress: () => restartTimer(),
-    });
-  } catch {
-    throw createConnectionError(controller.signal.aborted);
-  } finally {
-    clearTimeout(timer);
-  }
+      onDownloadProgress: () => reportProgress(),
+    }),
+  ).catch(throwConnectionError);
 }

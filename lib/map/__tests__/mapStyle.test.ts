@@ -1,5 +1,6 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { composeStyle } from '@/dev/browser/composeStyle';
+import { buildPlaceSources } from '@/lib/nearby/buildPlaceSources';
 import { buildCampground, buildTrail } from '@/test/factories/catalog';
 import { buildCampgroundSources, buildSelectedPinSource } from '../sources/campgroundSources';
 import { buildPositionSource } from '../sources/positionSource';
@@ -13,9 +14,10 @@ function buildCompleteStyle(scheme) {
     mapStyle: buildMapStyle(scheme, 'https://api.example.com'),
     sources: [
       buildTrailSource([buildTrail()], scheme),
-      buildPositionSource([-90, 44]),
       ...buildCampgroundSources([campground], scheme),
+      buildPositionSource([-90, 44]),
       buildSelectedPinSource(campground, scheme),
+      ...buildPlaceSources([campground], scheme),
     ],
   });
 }
@@ -31,6 +33,12 @@ it('keeps markers out of every source that needs glyphs', () => {
   const sharedSources = getSourcesWith('icon-image').filter((source) => getSourcesWith('text-field').includes(source));
 
   expect(sharedSources).toEqual([]);
+});
+
+it('has no numeric icon-padding, which crashes the Layer component on Android', () => {
+  const { layers } = buildCompleteStyle('light');
+
+  expect(layers.filter((layer) => typeof layer.layout?.['icon-padding'] === 'number')).toEqual([]);
 });
 
 it('draws the grid beneath every tile layer', () => {

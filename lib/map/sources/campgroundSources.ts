@@ -27,7 +27,6 @@ function buildPinLayout(scheme: ColorScheme, diameter: number): SymbolLayerSpeci
     'icon-image': ['concat', ['get', 'hookup'], `-${scheme}`],
     'icon-size': diameter / MARKER_IMAGE_SIZE,
     'icon-allow-overlap': true,
-    'icon-padding': 0,
   };
 }
 
@@ -42,7 +41,6 @@ function buildMarkerLayers(scheme: ColorScheme): MapLayer[] {
         'icon-image': `cluster-${scheme}`,
         'icon-size': ['step', ['get', 'point_count'], small, 10, medium, 50, large],
         'icon-allow-overlap': true,
-        'icon-padding': 0,
       },
     },
     { id: 'campground-pins', type: 'symbol', filter: ['has', 'hookup'], layout: buildPinLayout(scheme, 36) },

@@ -13,11 +13,13 @@ export function buildPositionSource(position: LngLat | null): MapSource {
       {
         id: 'position-halo',
         type: 'circle',
+        beforeId: 'campground-clusters',
         paint: { 'circle-radius': 18, 'circle-color': POSITION_COLOR, 'circle-opacity': 0.18 },
       },
       {
         id: 'position-dot',
         type: 'circle',
+        beforeId: 'campground-clusters',
         paint: {
           'circle-radius': 6,
           'circle-color': POSITION_COLOR,
