@@ -1,6 +1,6 @@
 import { NativeMapView } from '@/components/map/NativeMapView';
-import { deviceUploader } from '@/lib/curator/uploads/deviceUploader';
 import { deviceLinkOpener } from '@/lib/services/deviceLinkOpener';
+import { deviceUploader } from '@/lib/services/deviceUploader';
 import { filePhotoCache } from '@/lib/services/filePhotoCache';
 import { mapLibreOfflineMaps } from '@/lib/services/mapLibreOfflineMaps';
 import { secureTokenStorage } from '@/lib/services/secureTokenStorage';

@@ -11,7 +11,8 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SearchField } from '@/components/ui/SearchField';
 import { goBack } from '@/lib/navigation/goBack';
 import { useOpenSearchTarget } from '@/lib/search/useOpenSearchTarget';
-import { MAX_QUERY_LENGTH, useSearch } from '@/lib/search/useSearch';
+import { useSearch } from '@/lib/search/useSearch';
+import { MAX_QUERY_LENGTH } from '@/lib/search/useSearchRequest';
 import { DURATION_MS, GUTTER, SPACING } from '@/lib/theme/tokens';
 
 // The field takes the place of the search button, so the screen fades in instead of sliding.

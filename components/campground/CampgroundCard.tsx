@@ -17,7 +17,7 @@ import { AREA_STATUS_LABELS, useAreaStatus } from '@/lib/offline/useAreaStatus';
 import { useUnits } from '@/lib/preferences/preferencesStore';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 import { createThemedStyles } from '@/lib/theme/useTheme';
-import { SURFACE_LABELS } from '@/lib/trails/surfaces';
+import { isPavedOrHard, SURFACE_LABELS } from '@/lib/trails/surfaces';
 import { CampgroundTile } from './CampgroundTile';
 import { HookupBadge } from './HookupBadge';
 import { RatingSummary } from './RatingSummary';
@@ -38,7 +38,7 @@ export function CampgroundCard({ entry, milesFromCenter, isListed = true, style 
   const units = useUnits();
   const { campground, connectedMiles } = entry;
   const areaStatus = useAreaStatus(campground);
-  const [trail] = entry.directTrails;
+  const trail = entry.directTrails.find(isPavedOrHard) ?? entry.directTrails[0];
   const town = formatTown(campground);
   const distance = milesFromCenter !== undefined && `${formatDistance(milesFromCenter, units)} from map center`;
   const facts = isListed

@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { useCatalogEntry } from '@/lib/catalog/catalogStore';
 import type { Campground } from '@/lib/catalog/types';
 import { copyText } from '@/lib/contact/copyText';
-import { formatCoordinates } from '@/lib/detail/formatCoordinates';
+import { formatCoordinates } from '@/lib/format/coordinates';
 import { showCampgroundOnMap } from '@/lib/map/mapStore';
 
 export function LocationSection({ campground }: { campground: Campground }) {

@@ -9,7 +9,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       title: 'On your phone',
       paragraphs: [
         'Your bookmarks, settings, filters, saved maps and viewed photos are kept on your phone.',
-        'Location is optional. It centers the map and measures distances on your phone, and your position is not sent to us. The map does request the area that it shows.',
+        'Location is optional. It centers the map and measures distances on your phone, and your position is not sent to us. The map does request the area that it shows. A curator who sets a campground’s pin from their position sends that pin.',
       ],
     },
     {
@@ -23,7 +23,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       title: 'What we keep',
       paragraphs: [
         'Your reviews: the rating, text, date and display name, which Premium members and curators can read. Each is linked to a purchaser ID that is never shown. While you have Premium, you can edit or delete them. If a curator removes one, we keep that ID to stop it from being posted again.',
-        'Your reports, with nothing that identifies you. To limit spam, we count reports and sign-in attempts by IP address, and sign-in codes by email address. Each count expires after 15 minutes.',
+        'Your reports, with nothing that identifies you. To limit spam, we count reports and sign-in attempts by IP address, and sign-in codes by email address. Each count expires after 15 minutes, and is deleted with the next report or sign-in that we receive.',
         'For curators only: an email address, sign-in sessions, and what they add to the catalog. Location data is removed from uploaded photos.',
       ],
     },

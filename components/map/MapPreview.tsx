@@ -14,7 +14,7 @@ export function MapPreview({ height = 170, ...map }: FittedMapProps & { height?:
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isExpanded, setIsExpanded] = useState(false);
-  const collapse = () => setIsExpanded(false);
+  const collapseMap = () => setIsExpanded(false);
 
   return (
     <View style={[styles.preview, { height }]}>
@@ -30,7 +30,7 @@ export function MapPreview({ height = 170, ...map }: FittedMapProps & { height?:
           animationType="fade"
           statusBarTranslucent
           navigationBarTranslucent
-          onRequestClose={collapse}
+          onRequestClose={collapseMap}
         >
           <View style={styles.expanded}>
             <FittedMap {...map} isInteractive />
@@ -38,7 +38,7 @@ export function MapPreview({ height = 170, ...map }: FittedMapProps & { height?:
               icon="close"
               label="Close map"
               variant="floating"
-              onPress={collapse}
+              onPress={collapseMap}
               style={[styles.corner, { top: insets.top + SPACING.sm }]}
             />
             <View style={[styles.corner, { bottom: insets.bottom + SPACING.sm }]}>

@@ -42,7 +42,7 @@ export function PhotoCarousel({ photos, fallback }: { photos: Photo[]; fallback:
           </Touchable>
         ))}
       </ScrollView>
-      <View style={styles.statusBarVeil} />
+      <View style={styles.statusBarScrim} />
       {photos.length > 1 && <PhotoPill label={`${index + 1} / ${photos.length}`} />}
     </>
   );
@@ -78,7 +78,7 @@ function CarouselPhoto({ photoId, isCurrent, fallback }: { photoId: string; isCu
 const useStyles = createThemedStyles((colors) => ({
   page: { alignItems: 'center', backgroundColor: colors.surfaceMuted, flexGrow: 1, justifyContent: 'center' },
   // The shadow is a soft gradient that keeps the status bar legible on any photo.
-  statusBarVeil: {
+  statusBarScrim: {
     boxShadow: `0 0 48px 56px ${colors.background}`,
     height: 1,
     left: 0,

@@ -6,14 +6,12 @@ import { DURATION_MS } from '@/lib/theme/tokens';
 import { createThemedStyles } from '@/lib/theme/useTheme';
 
 interface ServerPhotoProps extends PhotoSource {
-  /** Describes the photo to screen readers. Omit it when a parent control has the label. */
-  label?: string;
   /** Sets the size. The photo is cropped to fill it. */
   style?: StyleProp<ViewStyle>;
 }
 
-/** A photo from the server, with a placeholder while it loads and when it fails. */
-export function ServerPhoto({ label = '', style, ...source }: ServerPhotoProps) {
+/** A photo from the server, with a placeholder while it loads and when it fails. Its parent control carries the label. */
+export function ServerPhoto({ style, ...source }: ServerPhotoProps) {
   const styles = useStyles();
   const { data: uri, isError } = usePhoto(source);
   return (
@@ -21,8 +19,7 @@ export function ServerPhoto({ label = '', style, ...source }: ServerPhotoProps) 
       {uri ? (
         <Image
           source={{ uri }}
-          accessible={label !== ''}
-          accessibilityLabel={label}
+          accessibilityLabel=""
           recyclingKey={source.photoId}
           cachePolicy="memory"
           transition={DURATION_MS.transition}

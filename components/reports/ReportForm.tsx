@@ -1,18 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
-import { CampgroundHeading } from '@/components/reviews/CampgroundHeading';
-import { CountedTextField } from '@/components/reviews/CountedTextField';
-import { FormFooter } from '@/components/reviews/FormFooter';
+import { CampgroundHeading } from '@/components/campground/CampgroundHeading';
 import { Card } from '@/components/ui/Card';
+import { CountedTextField } from '@/components/ui/CountedTextField';
 import { Field } from '@/components/ui/Field';
+import { FormFooter } from '@/components/ui/FormFooter';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SelectionMark } from '@/components/ui/SelectionMark';
+import { getSubmitErrorMessage } from '@/lib/api/getSubmitErrorMessage';
 import type { Campground } from '@/lib/catalog/types';
 import { CAMPGROUND_REPORT_REASONS, REPORT_REASON_LABELS } from '@/lib/reports/reasons';
 import { MAX_REPORT_LENGTH, reportFormSchema } from '@/lib/reports/reportForm';
 import { useReportCampground } from '@/lib/reports/sendReports';
-import { getSubmitErrorMessage } from '@/lib/reviews/getSubmitErrorMessage';
 
 export function ReportForm({ campground }: { campground: Campground }) {
   const { control, handleSubmit, formState } = useForm({

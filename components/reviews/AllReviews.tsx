@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CampgroundHeading } from '@/components/campground/CampgroundHeading';
 import { ReportReviewSheet } from '@/components/reports/ReportReviewSheet';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Card } from '@/components/ui/Card';
@@ -12,7 +13,6 @@ import { useOwnReview, useReviewPages } from '@/lib/reviews/reviewQueries';
 import { useVisibleReviews } from '@/lib/reviews/reviewerStore';
 import type { Review } from '@/lib/reviews/types';
 import { GUTTER, SPACING } from '@/lib/theme/tokens';
-import { CampgroundHeading } from './CampgroundHeading';
 import { RatingOverview } from './RatingOverview';
 import { ReviewWithAction } from './ReviewWithAction';
 import { WriteReviewButton } from './WriteReviewButton';

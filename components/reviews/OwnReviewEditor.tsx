@@ -1,9 +1,9 @@
+import { CampgroundHeading } from '@/components/campground/CampgroundHeading';
 import { LoadError } from '@/components/ui/LoadError';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { Campground } from '@/lib/catalog/types';
 import { useOwnReview } from '@/lib/reviews/reviewQueries';
-import { CampgroundHeading } from './CampgroundHeading';
 import { ReviewForm } from './ReviewForm';
 
 /** Loads the user's review before showing the form, because saving replaces it. */

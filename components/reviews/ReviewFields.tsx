@@ -1,7 +1,7 @@
 import { useController, type Control } from 'react-hook-form';
+import { CountedTextField } from '@/components/ui/CountedTextField';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_REVIEW_LENGTH, type ReviewFormValues } from '@/lib/reviews/reviewForm';
-import { CountedTextField } from './CountedTextField';
 import { StarInput } from './StarInput';
 
 /** The fields of a form whose resolver is `reviewFormSchema`. */

@@ -1,17 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { CampgroundHeading } from '@/components/campground/CampgroundHeading';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { FormFooter } from '@/components/ui/FormFooter';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { getSubmitErrorMessage } from '@/lib/api/getSubmitErrorMessage';
 import type { Campground } from '@/lib/catalog/types';
-import { getSubmitErrorMessage } from '@/lib/reviews/getSubmitErrorMessage';
 import { reviewFormSchema } from '@/lib/reviews/reviewForm';
 import { useDeleteOwnReview, useSaveOwnReview } from '@/lib/reviews/reviewQueries';
 import { useReviewerStore } from '@/lib/reviews/reviewerStore';
 import type { Review } from '@/lib/reviews/types';
-import { CampgroundHeading } from './CampgroundHeading';
-import { FormFooter } from './FormFooter';
 import { ReviewFields } from './ReviewFields';
 
 /** Writes the user's review, or edits and deletes `review` when there is one. */

@@ -22,8 +22,8 @@ export function OfflineSection() {
   const syncAge = useSyncAge();
   const { download } = useDownloadStore();
   const hasSaveFailed = useCatalogStore((state) => state.hasSaveFailed);
-  const start = () => void startDownload(services);
-  const tryAgain = { label: 'Try again', onPress: start };
+  const handleDownloadPress = () => void startDownload(services);
+  const tryAgain = { label: 'Try again', onPress: handleDownloadPress };
   // A visited tab stays mounted, so this also applies on other screens.
   useEffect(() => retryDownloadOnReconnect(services), [services]);
 
@@ -39,7 +39,11 @@ export function OfflineSection() {
             </Text>
           }
         />
-        {'controller' in download ? <DownloadProgress phase={download.phase} /> : <DownloadRow onPress={start} />}
+        {'controller' in download ? (
+          <DownloadProgress phase={download.phase} />
+        ) : (
+          <DownloadRow onPress={handleDownloadPress} />
+        )}
       </Card>
       {download.phase === 'failed' && <Notice tone="error" message={download.message} action={tryAgain} />}
       {download.phase === 'idle' && hasSaveFailed && (

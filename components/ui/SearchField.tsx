@@ -6,7 +6,7 @@ import { createThemedStyles, useTheme } from '@/lib/theme/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
-interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'maxLength' | 'onSubmitEditing'> {
+interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'maxLength'> {
   value: string;
   onChangeText: (value: string) => void;
   /** Also the field's accessibility label. */

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View, type DimensionValue } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
@@ -8,12 +8,11 @@ interface SkeletonProps {
   /** Names what is loading, for screen readers. */
   label: string;
   height: number;
-  width?: DimensionValue;
   /** The number of stacked blocks. */
   count?: number;
 }
 
-export function Skeleton({ label, height, width, count = 1 }: SkeletonProps) {
+export function Skeleton({ label, height, count = 1 }: SkeletonProps) {
   const { colors } = useTheme();
   const opacity = useSharedValue(1);
   useEffect(() => opacity.set(withRepeat(withTiming(0.45, { duration: 800 }), -1, true)), [opacity]);
@@ -21,7 +20,7 @@ export function Skeleton({ label, height, width, count = 1 }: SkeletonProps) {
   const blockStyle = { backgroundColor: colors.border, borderRadius: RADIUS.card, height };
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={label} style={[{ gap: SPACING.md, width }, pulseStyle]}>
+    <Animated.View accessible role="progressbar" aria-label={label} style={[{ gap: SPACING.md }, pulseStyle]}>
       {Array.from({ length: count }, (_, index) => (
         <View key={index} style={blockStyle} />
       ))}

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { buildCatalogIndex } from '@/lib/catalog/buildCatalogIndex';
 import { HOOKUP_TYPES } from '@/lib/catalog/hookups';
 import type { Campground, Trail } from '@/lib/catalog/types';
+import { SURFACES } from '@/lib/trails/surfaces';
 import type { Bookmark } from './types';
 
 // Each bookmark has its own key. No value then nears Android's 2 MB limit, a corrupt value affects no other bookmark,
@@ -35,7 +36,7 @@ const trailSchema: z.ZodType<Trail> = z.object({
   id: z.string(),
   name: z.string(),
   lengthMiles: z.number(),
-  surface: z.enum(['paved', 'hard', 'mixed', 'unpaved']),
+  surface: z.enum(SURFACES),
   connectedTrailIds: z.array(z.string()),
   routePolylines: z.array(z.string()),
 });

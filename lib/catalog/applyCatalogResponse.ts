@@ -1,7 +1,7 @@
 import { indexById } from './indexById';
 import type { Catalog, CatalogResponse } from './types';
 
-/** Returns `items` itself when nothing changed, which spares rebuilding the index. */
+/** Returns `items` itself when nothing changed, which spares rebuilding the index and rewriting the cache. */
 function applyChanges<Item extends { id: string }>(items: Item[], changedItems: Item[], removedIds: string[]): Item[] {
   if (changedItems.length === 0 && removedIds.length === 0) return items;
   const itemsById = indexById([...items, ...changedItems]);

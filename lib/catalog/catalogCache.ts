@@ -24,17 +24,26 @@ const manifestSchema = z.object({
 type Chunks = z.infer<typeof chunksSchema>;
 type Manifest = z.infer<typeof manifestSchema>;
 
+/** The chunks that each record array was read from or written to. An unchanged array is not written again. */
+const chunksByRecords = new WeakMap<unknown[], Chunks>();
+
 async function readChunks<Item>(chunks: Chunks): Promise<Item[]> {
   if (chunks.length === 0) return [];
   const valuesByKey = new Map(await AsyncStorage.multiGet(chunks.map((chunk) => chunk.key)));
-  return chunks.flatMap(({ key, length }) => {
+  const records = chunks.flatMap(({ key, length }) => {
     const value = valuesByKey.get(key);
     if (value?.length !== length) throw new Error(`Catalog chunk "${key}" does not have length ${length}`);
     return JSON.parse(value) as Item[];
   });
+  chunksByRecords.set(records, chunks);
+  return records;
 }
 
 async function writeChunks(records: unknown[]): Promise<Chunks> {
+  const storedKeys = new Set(await AsyncStorage.getAllKeys());
+  const knownChunks = chunksByRecords.get(records);
+  if (knownChunks?.every((chunk) => storedKeys.has(chunk.key))) return knownChunks;
+
   const chunks: Chunks = [];
   for (let start = 0; start < records.length; start += RECORDS_PER_CHUNK) {
     const key = CHUNK_KEY_PREFIX + randomUUID();
@@ -42,6 +51,7 @@ async function writeChunks(records: unknown[]): Promise<Chunks> {
     await AsyncStorage.setItem(key, value);
     chunks.push({ key, length: value.length });
   }
+  chunksByRecords.set(records, chunks);
   return chunks;
 }
 

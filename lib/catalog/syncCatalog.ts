@@ -8,9 +8,8 @@ import type { Catalog, CatalogResponse, Tier } from './types';
 
 const MAX_CATALOG_AGE_HOURS = 24;
 
-function getEntitledTier(): Tier {
-  return useEntitlementStore.getState().receipt ? 'full' : 'summary';
-}
+const getReceipt = () => useEntitlementStore.getState().receipt;
+const getEntitledTier = (): Tier => (getReceipt() ? 'full' : 'summary');
 
 /** A lost entitlement record is not a confirmed lapse, so a premium catalog stays untouched until a check succeeds. */
 function isAwaitingEntitlementCheck(): boolean {
@@ -27,7 +26,7 @@ async function fetchChanges(api: Api, catalog: Catalog | null): Promise<CatalogR
 }
 
 let latestSyncId = 0;
-let latestSyncTier: Tier = 'summary';
+let latestSyncReceipt: string | null = null;
 let latestSync = Promise.resolve(false);
 
 async function runSync(api: Api, syncId: number): Promise<boolean> {
@@ -36,7 +35,7 @@ async function runSync(api: Api, syncId: number): Promise<boolean> {
   try {
     const response = await fetchChanges(api, catalog);
     if (syncId !== latestSyncId) return latestSync;
-    if (latestSyncTier !== getEntitledTier()) return syncCatalog(api);
+    if (latestSyncReceipt !== getReceipt()) return syncCatalog(api);
     const saved = replaceCatalog(applyCatalogResponse(catalog, response, new Date()));
     useCatalogStore.setState({ isSyncing: false, syncError: null });
     await saved;
@@ -55,7 +54,7 @@ async function runSync(api: Api, syncId: number): Promise<boolean> {
 export function syncCatalog(api: Api): Promise<boolean> {
   if (isAwaitingEntitlementCheck()) return Promise.resolve(false);
   latestSyncId += 1;
-  latestSyncTier = getEntitledTier();
+  latestSyncReceipt = getReceipt();
   latestSync = runSync(api, latestSyncId);
   return latestSync;
 }
@@ -73,6 +72,6 @@ export async function syncCatalogIfNeeded(api: Api): Promise<void> {
     // Premium fields are deleted without waiting for a connection.
     await replaceCatalog(toSummaryCatalog(catalog));
   }
-  if (isSyncing && latestSyncTier === entitledTier) return;
+  if (isSyncing && latestSyncReceipt === getReceipt()) return;
   if (!catalog || catalog.tier !== entitledTier || syncError || isStale(catalog, new Date())) await syncCatalog(api);
 }

@@ -4,10 +4,10 @@ import { formatTown } from '@/lib/catalog/formatTown';
 import { HOOKUPS } from '@/lib/catalog/hookups';
 import type { CatalogEntry } from '@/lib/catalog/types';
 import { copyText } from '@/lib/contact/copyText';
+import { formatCoordinates } from '@/lib/format/coordinates';
 import { formatDistance } from '@/lib/format/distance';
 import { joinDetails } from '@/lib/format/joinDetails';
 import type { Units } from '@/lib/preferences/preferencesStore';
-import { formatCoordinates } from './formatCoordinates';
 
 /** Opens the share sheet with a summary that is useful without the app. Copies it when the sheet is unavailable. */
 export async function shareCampground({ campground, connectedMiles }: CatalogEntry, units: Units): Promise<void> {

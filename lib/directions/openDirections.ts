@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { formatDegrees } from '@/lib/format/coordinates';
 import type { LinkOpener } from '@/lib/services/types';
 import type { MapsApp } from './mapsApps';
 
@@ -7,9 +8,6 @@ export interface Destination {
   lat: number;
   lon: number;
 }
-
-/** Rounds to about 10 cm. The result has a decimal point in every locale, and no exponent. */
-const formatDegrees = (degrees: number) => String(Number(degrees.toFixed(6)));
 
 /** `appUrl` is null where the platform has no such app. */
 function buildDirectionsUrls(mapsApp: MapsApp, { lat, lon }: Destination): { appUrl: string | null; webUrl: string } {

@@ -13,11 +13,11 @@ const TILE_SIZE = 512;
 const EARTH_CIRCUMFERENCE_MILES = 24_901;
 
 /** Converts to Web Mercator coordinates, in which the world is a unit square and y grows southward. */
-function project([lon, lat]: LngLat): [x: number, y: number] {
+function projectPoint([lon, lat]: LngLat): [x: number, y: number] {
   return [lon / 360 + 0.5, 0.5 - Math.atanh(Math.sin((lat * Math.PI) / 180)) / (2 * Math.PI)];
 }
 
-function unproject(x: number, y: number): LngLat {
+function unprojectPoint(x: number, y: number): LngLat {
   return [(x - 0.5) * 360, (Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) * 180) / Math.PI];
 }
 
@@ -35,8 +35,8 @@ export function fitCamera(
   padding: Padding,
   maxZoom = TOWN_ZOOM,
 ): MapCamera {
-  const [left, top] = project([west, north]);
-  const [right, bottom] = project([east < west ? east + 360 : east, south]);
+  const [left, top] = projectPoint([west, north]);
+  const [right, bottom] = projectPoint([east < west ? east + 360 : east, south]);
   const width = Math.max(size.width - padding.left - padding.right, 1);
   const height = Math.max(size.height - padding.top - padding.bottom, 1);
   const fittedZoom = Math.log2(Math.min(width / (right - left), height / (bottom - top)) / TILE_SIZE);
@@ -44,15 +44,15 @@ export function fitCamera(
   const worldSize = getWorldSize(zoom);
   const centerX = (left + right + (padding.right - padding.left) / worldSize) / 2;
   const centerY = (top + bottom + (padding.bottom - padding.top) / worldSize) / 2;
-  return { center: unproject(centerX, centerY), zoom };
+  return { center: unprojectPoint(centerX, centerY), zoom };
 }
 
 /** Returns the bounds that `camera` shows inside `padding`. */
 export function getVisibleBounds(camera: MapCamera, size: Size, padding = NO_PADDING): Bounds {
-  const [x, y] = project(camera.center);
+  const [x, y] = projectPoint(camera.center);
   const worldSize = getWorldSize(camera.zoom);
   const toLngLat = (left: number, top: number) =>
-    unproject(x + (left - size.width / 2) / worldSize, y + (top - size.height / 2) / worldSize);
+    unprojectPoint(x + (left - size.width / 2) / worldSize, y + (top - size.height / 2) / worldSize);
   return [
     ...toLngLat(padding.left, size.height - padding.bottom),
     ...toLngLat(size.width - padding.right, padding.top),

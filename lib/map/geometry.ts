@@ -1,7 +1,7 @@
 import { distance } from '@turf/distance';
-import type { Bounds, LngLat } from './types';
+import type { Bounds, LngLat, Coordinates } from './types';
 
-export function toLngLat({ lat, lon }: { lat: number; lon: number }): LngLat {
+export function toLngLat({ lat, lon }: Coordinates): LngLat {
   return [lon, lat];
 }
 
@@ -22,7 +22,7 @@ export function calculateBounds(points: LngLat[]): Bounds {
 }
 
 /** Also handles bounds that cross the antimeridian, whether `west` exceeds `east` or an edge exceeds 180 degrees. */
-export function isInBounds({ lat, lon }: { lat: number; lon: number }, bounds: Bounds): boolean {
+export function isInBounds({ lat, lon }: Coordinates, bounds: Bounds): boolean {
   const west = bounds[0];
   const east = bounds[2] < west ? bounds[2] + 360 : bounds[2];
   return lat >= bounds[1] && lat <= bounds[3] && (lon - west + 720) % 360 <= east - west + 1e-9;

@@ -4,6 +4,11 @@ import type { Feature, FeatureCollection } from 'geojson';
 export type LngLat = [longitude: number, latitude: number];
 export type Bounds = [west: number, south: number, east: number, north: number];
 
+export interface Coordinates {
+  lat: number;
+  lon: number;
+}
+
 export interface MapCamera {
   center: LngLat;
   zoom: number;

@@ -16,7 +16,7 @@ export function useNearbyPlaces({ lat, lon }: Campground, category: NearbyCatego
   const query = { lat, lon, category };
   return useQuery({
     queryKey: [PREMIUM_QUERY_KEY, 'nearby', query],
-    queryFn: async ({ signal }) => (await getData(api.GET('/nearby', { params: { query }, signal }))).nearbyPlaces,
+    queryFn: async () => (await getData(api.GET('/nearby', { params: { query } }))).nearbyPlaces,
     gcTime: 0,
   });
 }

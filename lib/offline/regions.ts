@@ -1,4 +1,4 @@
-import type { Bounds } from '@/lib/map/types';
+import type { Bounds, Coordinates } from '@/lib/map/types';
 import type { MapRegion } from './types';
 
 const NORTH_AMERICA_BOUNDS: Bounds = [-168, 18, -52, 71];
@@ -28,7 +28,7 @@ function snapEdge(degrees: number, limit: number): number {
   return Math.min(Math.max(Math.round(degrees * 10) / 10, -limit), limit);
 }
 
-export function buildAreaRegion(apiBaseUrl: string, { lat, lon }: { lat: number; lon: number }): MapRegion {
+export function buildAreaRegion(apiBaseUrl: string, { lat, lon }: Coordinates): MapRegion {
   const bounds: Bounds = [
     snapEdge(lon - AREA_LON_MARGIN, 180),
     snapEdge(lat - AREA_LAT_MARGIN, MAX_MERCATOR_LAT),

@@ -16,8 +16,8 @@ export function useReviewPages(id: string) {
   const api = useApi();
   return useInfiniteQuery({
     queryKey: getPagesKey(id),
-    queryFn: ({ pageParam: cursor, signal }) =>
-      getData(api.GET('/campgrounds/{id}/reviews', { params: { path: { id }, query: { cursor } }, signal })),
+    queryFn: ({ pageParam: cursor }) =>
+      getData(api.GET('/campgrounds/{id}/reviews', { params: { path: { id }, query: { cursor } } })),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.reviews),
@@ -29,8 +29,7 @@ export function useOwnReview(id: string) {
   const api = useApi();
   return useQuery({
     queryKey: getOwnReviewKey(id),
-    queryFn: async ({ signal }) =>
-      (await getData(api.GET(OWN_REVIEW_PATH, { params: { path: { id } }, signal }))).review,
+    queryFn: async () => (await getData(api.GET(OWN_REVIEW_PATH, { params: { path: { id } } }))).review,
   });
 }
 

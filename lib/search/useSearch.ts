@@ -1,12 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { getData, useApi } from '@/lib/api/client';
-import { useIsOnline } from '@/lib/network/connectivity';
-import { useDebouncedValue } from './useDebouncedValue';
 import { useLocalSearch } from './useLocalSearch';
-
-const MIN_QUERY_LENGTH = 2;
-export const MAX_QUERY_LENGTH = 100;
+import { usePlaceSearch } from './usePlaceSearch';
+import { useSearchRequest } from './useSearchRequest';
 
 /**
  * Searches names and places for `query`. The device answers each keystroke, and the server's answer replaces that one.
@@ -14,20 +11,13 @@ export const MAX_QUERY_LENGTH = 100;
  */
 export function useSearch(query: string) {
   const api = useApi();
-  const isOnline = useIsOnline();
-  const isSearchable = query.length >= MIN_QUERY_LENGTH;
-  const enabled = useDebouncedValue(query) === query && isSearchable && isOnline;
-  const params = { query: { q: query } };
-
+  const request = useSearchRequest(query);
+  const { isOnline, isSearchable } = request;
+  const places = usePlaceSearch(request);
   const names = useQuery({
     queryKey: ['search', query],
-    queryFn: ({ signal }) => getData(api.GET('/search', { params, signal })),
-    enabled,
-  });
-  const places = useQuery({
-    queryKey: ['geocode', query],
-    queryFn: ({ signal }) => getData(api.GET('/geocode', { params, signal })),
-    enabled,
+    queryFn: () => getData(api.GET('/search', { params: { query: { q: query } } })),
+    enabled: request.shouldSend,
   });
   const localSearch = useLocalSearch();
   const localMatches = useMemo(
@@ -46,12 +36,11 @@ export function useSearch(query: string) {
       isPending: !nameMatches || (isOnline && names.isPending),
       error: names.data ? null : names.error,
     },
-    places: {
-      results: places.data?.results ?? [],
-      isPending: isOnline && places.isPending,
-      isUnavailable: !places.data && (!isOnline || places.isError),
+    places,
+    retry() {
+      if (!names.data) void names.refetch();
+      if (places.isUnavailable) void places.refetch();
     },
-    retry: () => [names, places].filter((request) => !request.data).forEach((request) => void request.refetch()),
   };
 }
 

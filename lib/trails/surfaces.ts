@@ -2,6 +2,8 @@ import type { Trail } from '@/lib/catalog/types';
 
 export type Surface = Trail['surface'];
 
+export const SURFACES = ['paved', 'hard', 'mixed', 'unpaved'] as const satisfies Surface[];
+
 export const SURFACE_LABELS: Record<Surface, string> = {
   paved: 'Paved',
   hard: 'Hard-packed',

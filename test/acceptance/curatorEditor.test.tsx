@@ -1,5 +1,6 @@
-import { screen } from 'expo-router/testing-library';
-import { buildRejection, launchEditor } from '../support/campgroundEditor';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
+import { buildRejection, EXISTING_TRAIL, launchEditor } from '../support/campgroundEditor';
 import { advanceTime } from '../support/createTestApp';
 import { fillField } from '../support/curator';
 import { press } from '../support/press';
@@ -190,4 +191,26 @@ it('adds a curator’s review', async () => {
   expect(app.api.getRequests('post', '/curator/reviews').map(({ body }) => body)).toEqual([
     { id: expect.any(String), campgroundId: app.getSavedCampground().id, rating: 4, text: '', author: 'Dana' },
   ]);
+});
+
+it('asks before discarding a half-typed new trail', async () => {
+  await launchEditor({ trailIds: [] });
+  await press('button', 'New trail');
+  await fillField('Trail name', 'Half-typed trail');
+
+  await press('button', 'Back');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
+it('does not open a deleted trail from a cached copy', async () => {
+  const app = await launchEditor({});
+  const openTrail = () => act(async () => router.push(`/curator/trail/${EXISTING_TRAIL.id}`));
+  await openTrail();
+  await press('button', 'Back');
+  app.api.setFault('get', '/curator/trails/{id}', buildRejection(404, 'not_found', 'This trail was not found.'));
+
+  await openTrail();
+
+  expect(await screen.findByText('This trail was not found.')).toBeOnTheScreen();
 });

@@ -110,3 +110,16 @@ it('warns of another campground within 500 m, but not of the edited one', async 
 
   expect(screen.getByText(/^Possible duplicate/)).toHaveTextContent(/Millrace Landing \(published\) is 400 ft away/);
 });
+
+it('keeps a typed state when the nearest town is across the border', async () => {
+  const app = await launchEditor();
+  const town = { name: 'Winona', region: 'MN', regionName: 'Minnesota', country: 'US', distanceKm: 1 };
+  app.api.handle('get', '/curator/location-lookup', () => ({ town, nearbyCampgrounds: [] }));
+  await fillField('State', 'WI');
+
+  await fillField('Latitude', '44.06, -91.62');
+  await advanceTime(500);
+  await advanceTime();
+
+  expect(screen.getByLabelText('State')).toHaveDisplayValue('WI');
+});

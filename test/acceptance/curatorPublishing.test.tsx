@@ -134,3 +134,16 @@ it('resends an edit once the curator reconfirms ride access', async () => {
 
   expect(app.getSavedCampground()).toMatchObject({ lat: 44, rideAccessReconfirmed: true });
 });
+
+it('bases a save after Verify on the old revision when another curator edited meanwhile', async () => {
+  const app = await launchEditor({});
+  const saved = app.getSavedCampground();
+  await fillField('Name', 'My edit');
+  app.campgrounds.set(saved.id, { ...saved, name: 'Their edit', revision: saved.revision + 1 });
+  await press('button', 'More actions');
+  await press('button', /^Verify, /);
+
+  await press('button', 'Save');
+
+  expect(app.api.getRequests('put', '/curator/campgrounds/{id}')[0].body.revision).toBe(saved.revision);
+});

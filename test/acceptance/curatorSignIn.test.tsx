@@ -136,6 +136,16 @@ it('revokes the token on sign-out', async () => {
   expect(app.api.getRequests('delete', '/auth/session')[0].headers.get('Authorization')).toBe(`Bearer ${STORED_TOKEN}`);
 });
 
+it('deletes the photos that the console showed when a free user signs out', async () => {
+  const app = createCuratorApp();
+  await app.launch('/curator');
+  app.services.photoCache.cachedKeys.add('viewed-photo');
+
+  await signOut();
+
+  expect(app.services.photoCache.cachedKeys.size).toBe(0);
+});
+
 it('signs out without a connection', async () => {
   const app = createCuratorApp();
   await app.launch('/curator');

@@ -1,6 +1,7 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { getVisibleBounds, MAX_ZOOM } from '@/lib/map/camera';
 import { isInBounds } from '@/lib/map/geometry';
+import { showAreaOnMap } from '@/lib/map/mapStore';
 import { buildPointFeature } from '@/lib/map/sources/features';
 import { buildCampground, buildTrail } from '../factories/catalog';
 import { sourceMethods } from '../mocks/mapLibre';
@@ -129,4 +130,13 @@ it('draws only the trails that connect to a published campground', async () => {
   await launchApp({ ...content, trails: [trail, buildTrail({ routePolylines: [ROUTE] })] });
 
   expect(getSourceFeatures('trails')).toHaveLength(1);
+});
+
+it('says when a filter hides the campgrounds of a searched place', async () => {
+  await launchApp(content);
+  await press('checkbox', 'No hookups');
+
+  act(() => showAreaOnMap({ name: 'Norwalk', bounds: [-90.7, 43.8, -90.5, 43.9] }));
+
+  expect(screen.getByText('No matches in Norwalk')).toBeOnTheScreen();
 });

@@ -5,7 +5,8 @@ import { advanceTime } from './createTestApp';
 import { cameraMethods } from '../mocks/mapLibre';
 
 export function getSourceFeatures(sourceId: string): Feature[] {
-  return screen.getByTestId(`map-source-${sourceId}`, { includeHiddenElements: true }).props.data.features;
+  // The last map is the top screen's, which an open sheet hides.
+  return screen.getAllByTestId(`map-source-${sourceId}`, { includeHiddenElements: true }).at(-1).props.data.features;
 }
 
 export function getPinNames() {

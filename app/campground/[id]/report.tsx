@@ -1,5 +1,5 @@
+import { CampgroundSubscreen } from '@/components/campground/CampgroundSubscreen';
 import { ReportForm } from '@/components/reports/ReportForm';
-import { CampgroundSubscreen } from '@/components/reviews/CampgroundSubscreen';
 
 export default function ReportProblemScreen() {
   return (

@@ -1,5 +1,5 @@
+import { CampgroundSubscreen } from '@/components/campground/CampgroundSubscreen';
 import { PremiumGate } from '@/components/paywall/PremiumGate';
-import { CampgroundSubscreen } from '@/components/reviews/CampgroundSubscreen';
 import { OwnReviewEditor } from '@/components/reviews/OwnReviewEditor';
 
 export default function OwnReviewScreen() {

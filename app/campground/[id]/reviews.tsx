@@ -1,6 +1,6 @@
+import { CampgroundSubscreen } from '@/components/campground/CampgroundSubscreen';
 import { PremiumGate } from '@/components/paywall/PremiumGate';
 import { AllReviews } from '@/components/reviews/AllReviews';
-import { CampgroundSubscreen } from '@/components/reviews/CampgroundSubscreen';
 
 export default function ReviewsScreen() {
   return (

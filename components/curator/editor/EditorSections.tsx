@@ -38,11 +38,11 @@ export function EditorSections({ id, campground, save }: EditorSectionsProps) {
     scrollViewRef.current?.scrollTo({ y: sectionOffsetsRef.current[section], animated: !isMotionReduced });
   }
 
-  const revealRefusal = useEffectEvent((error: unknown) => {
+  const scrollToErrorSection = useEffectEvent((error: unknown) => {
     const section = findSectionForError(error);
     if (section) scrollToSection(section);
   });
-  useEffect(() => revealRefusal(save.error), [save.error]);
+  useEffect(() => scrollToErrorSection(save.error), [save.error]);
 
   return (
     <ScreenScrollView ref={scrollViewRef}>

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { CountedTextField } from '@/components/reviews/CountedTextField';
+import { CountedTextField } from '@/components/ui/CountedTextField';
 import { MAX_NOTE_LENGTH, type CampgroundFormValues } from '@/lib/curator/editor/campgroundForm';
 
 type NoteName = 'hookupNote' | 'rideAccessNote';

@@ -8,10 +8,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
-import { formatCoordinate } from '@/lib/curator/location/formCoordinates';
-import type { Coordinates } from '@/lib/curator/location/parseCoordinatePair';
+import { formatDegrees } from '@/lib/format/coordinates';
 import { fitCamera } from '@/lib/map/camera';
-import type { MapCamera, MapSource } from '@/lib/map/types';
+import type { MapCamera, MapSource, Coordinates } from '@/lib/map/types';
 import { useLayoutSize } from '@/lib/map/useLayoutSize';
 import { GUTTER, RADIUS, SPACING } from '@/lib/theme/tokens';
 import { createThemedStyles } from '@/lib/theme/useTheme';
@@ -77,7 +76,7 @@ export function MapPicker({ initialCamera, sources, onPick, onClose }: MapPicker
         <ActionBar>
           <View>
             <Text variant="headline" align="center">
-              {formatCoordinate(lat)}, {formatCoordinate(lon)}
+              {formatDegrees(lat)}, {formatDegrees(lon)}
             </Text>
             <Text variant="caption" color="textMuted" align="center">
               Drag or tap the map to put the pin on the entrance.

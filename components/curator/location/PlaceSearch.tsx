@@ -7,7 +7,8 @@ import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import type { Bounds } from '@/lib/map/types';
 import { toPlaceTarget } from '@/lib/search/searchResults';
-import { MAX_QUERY_LENGTH, useSearch } from '@/lib/search/useSearch';
+import { usePlaceSearch } from '@/lib/search/usePlaceSearch';
+import { MAX_QUERY_LENGTH, useSearchRequest } from '@/lib/search/useSearchRequest';
 import { FLOATING_SHADOW, GUTTER, SPACING } from '@/lib/theme/tokens';
 
 // More rows would end beneath the keyboard on a small phone.
@@ -16,7 +17,8 @@ const MAX_RESULT_COUNT = 3;
 /** A search field that floats over the map picker. */
 export function PlaceSearch({ onSelect }: { onSelect: (bounds: Bounds) => void }) {
   const [text, setText] = useState('');
-  const { isSearchable, places } = useSearch(text.trim());
+  const request = useSearchRequest(text.trim());
+  const places = usePlaceSearch(request);
   const results = places.results.slice(0, MAX_RESULT_COUNT).map(toPlaceTarget);
 
   function selectPlace(bounds: Bounds) {
@@ -47,7 +49,7 @@ export function PlaceSearch({ onSelect }: { onSelect: (bounds: Bounds) => void }
           ))}
         </Card>
       )}
-      {isSearchable && !places.isPending && results.length === 0 && (
+      {request.isSearchable && !places.isPending && results.length === 0 && (
         <Notice message={places.isUnavailable ? 'Place search unavailable.' : 'No places match.'} />
       )}
     </View>

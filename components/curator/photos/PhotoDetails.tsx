@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { TextField } from '@/components/ui/TextField';
 import { useCaptionPhoto, useDeletePhoto, useMovePhoto } from '@/lib/curator/photos/photoMutations';
-import type { Photo } from '@/lib/curator/photos/types';
+import type { Photo } from '@/lib/photos/types';
 
 const MAX_CAPTION_LENGTH = 200;
 

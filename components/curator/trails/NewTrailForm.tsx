@@ -1,8 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useFormState } from 'react-hook-form';
 import { ButtonRow } from '@/components/curator/forms/ButtonRow';
 import { FormTextField } from '@/components/curator/forms/FormTextField';
+import { UnsavedChangesGuard } from '@/components/navigation/UnsavedChangesGuard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useCuratorApi } from '@/lib/curator/api/useCuratorApi';
@@ -23,6 +24,8 @@ interface NewTrailFormProps {
 export function NewTrailForm({ initialName, onCreate, onCancel }: NewTrailFormProps) {
   const api = useCuratorApi();
   const form = useTrailForm({ name: initialName });
+  // While the outer form has changes, its own guard asks.
+  const { isDirty: isOuterFormDirty } = useFormState();
   const [id] = useState(randomUUID);
   const { mutate, isPending } = useCuratorMutation({
     mutationFn: (fields: TrailFields) => createTrail(api, id, fields),
@@ -54,6 +57,7 @@ export function NewTrailForm({ initialName, onCreate, onCancel }: NewTrailFormPr
           />
         </ButtonRow>
       </Card>
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !isOuterFormDirty} />
     </FormProvider>
   );
 }

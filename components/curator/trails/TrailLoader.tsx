@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { LoadError } from '@/components/ui/LoadError';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -8,7 +8,11 @@ import type { CuratorTrail } from '@/lib/curator/trails/types';
 /** Renders `children` once the trail has been requested anew, so that an edit does not start from a cached copy. */
 export function TrailLoader({ id, children }: { id: string; children: (trail: CuratorTrail) => ReactElement }) {
   const query = useTrailQuery(id);
-  if (query.data && query.isFetchedAfterMount) return children(query.data);
+  // Stays true, so that a later failed refetch does not unmount an open form.
+  const [hasLoaded, setHasLoaded] = useState(false);
+  if (!hasLoaded && query.isFetchedAfterMount && query.isSuccess) setHasLoaded(true);
+
+  if (query.data && hasLoaded) return children(query.data);
   return (
     <ScreenScrollView>
       {query.isError && !query.isFetching ? (

@@ -6,8 +6,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { describeTrail } from '@/lib/curator/trails/describeTrail';
-import type { Coordinates, CuratorTrail } from '@/lib/curator/trails/types';
+import type { CuratorTrail } from '@/lib/curator/trails/types';
 import { useTrailsById } from '@/lib/curator/trails/useTrailsById';
+import type { Coordinates } from '@/lib/map/types';
 import { useUnits } from '@/lib/preferences/preferencesStore';
 import { SPACING } from '@/lib/theme/tokens';
 import { ConnectedLength } from './ConnectedLength';
@@ -58,15 +59,13 @@ export function TrailPickerField({ trailIds, onChange, near }: TrailPickerFieldP
             <ConnectedLength trailIds={trailIds} trailsById={trailsById} />
           </View>
           {trailIds.map(renderRow)}
-          {!isAddingAnother && (
-            <ListRow
-              title="Add another trail"
-              titleVariant="headline"
-              titleColor="accent"
-              leading={<Icon name="add" color="accent" />}
-              onPress={() => setIsAddingAnother(true)}
-            />
-          )}
+          <ListRow
+            title={isAddingAnother ? 'Cancel adding a trail' : 'Add another trail'}
+            titleVariant="headline"
+            titleColor="accent"
+            leading={<Icon name={isAddingAnother ? 'close' : 'add'} color="accent" />}
+            onPress={() => setIsAddingAnother(!isAddingAnother)}
+          />
         </Card>
       )}
       {(trailIds.length === 0 || isAddingAnother) && (

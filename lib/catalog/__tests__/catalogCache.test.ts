@@ -51,6 +51,15 @@ it('deletes the chunks of earlier and interrupted writes', async () => {
   expect(getChunkKeys()).toHaveLength(3);
 });
 
+it('writes only the manifest when the records are unchanged', async () => {
+  await writeCatalogCache(previous);
+  failWritesAfter(1);
+
+  await writeCatalogCache({ ...(await readCatalogCache()), version: 2 });
+
+  expect(await readCatalogCache()).toEqual({ ...previous, version: 2 });
+});
+
 it.each([
   ['a corrupt manifest', () => storedValues.set('catalog', '{"formatVersion":')],
   ['a missing chunk', () => storedValues.delete(getChunkKeys()[0])],

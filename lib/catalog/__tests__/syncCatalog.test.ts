@@ -128,6 +128,18 @@ it('discards a response that was requested under an earlier tier', async () => {
   expect([...tiers]).toEqual(['summary']);
 });
 
+it('asks again when the receipt is renewed during a sync', async () => {
+  server.setFault('get', '/catalog', { delayMs: 20 });
+  setReceipt('expired');
+
+  const sync = syncCatalog(api);
+  await new Promise((resolve) => setTimeout(resolve));
+  setReceipt('renewed');
+  await sync;
+
+  expect(server.getRequests('get', '/catalog').at(-1).headers.get('X-Receipt')).toBe('renewed');
+});
+
 it.each([
   [-23, 0],
   [-25, 1],

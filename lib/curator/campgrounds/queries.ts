@@ -8,8 +8,8 @@ export function useCampgroundPages(filter: { q: string; state?: CampgroundState 
   const api = useCuratorApi();
   return useInfiniteQuery({
     queryKey: [CURATOR_QUERY_KEY, 'campgrounds', filter],
-    queryFn: ({ pageParam, signal }) =>
-      getData(api.GET('/curator/campgrounds', { params: { query: { ...filter, offset: pageParam } }, signal })),
+    queryFn: ({ pageParam }) =>
+      getData(api.GET('/curator/campgrounds', { params: { query: { ...filter, offset: pageParam } } })),
     ...OFFSET_PAGING,
   });
 }

@@ -10,7 +10,10 @@ const SUCCESS_MESSAGES = {
 };
 
 /** The actions on the saved campground. They leave unsaved edits in the form. */
-export function useCampgroundActions({ id, rebaseOnCampground }: CampgroundForm, onDeleted: () => void) {
+export function useCampgroundActions(
+  { id, form, baseRevision = 0, rebaseOnCampground }: CampgroundForm,
+  onDeleted: () => void,
+) {
   const api = useCuratorApi();
   const params = { path: { id } };
 
@@ -18,7 +21,9 @@ export function useCampgroundActions({ id, rebaseOnCampground }: CampgroundForm,
     mutationFn: (action: 'verify' | 'unpublish') =>
       getData(api.POST(`/curator/campgrounds/{id}/${action}`, { params })),
     onSuccess(campground, action) {
-      rebaseOnCampground(campground);
+      // The action adds one revision. More means another curator's edit, which the next save must report as a conflict.
+      const isConflict = form.formState.isDirty && campground.revision > baseRevision + 1;
+      if (!isConflict) rebaseOnCampground(campground);
       showToast(SUCCESS_MESSAGES[action]);
     },
   });

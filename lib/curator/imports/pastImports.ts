@@ -9,7 +9,7 @@ export function usePastImports() {
   const api = useCuratorApi();
   return useQuery({
     queryKey: [CURATOR_QUERY_KEY, 'imports'],
-    queryFn: async ({ signal }) => (await getData(api.GET('/curator/imports', { signal }))).imports,
+    queryFn: async () => (await getData(api.GET('/curator/imports'))).imports,
   });
 }
 

@@ -1,12 +1,8 @@
 import { useMemo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { coordinatesSchema, type CampgroundFormValues } from '@/lib/curator/editor/campgroundForm';
-import type { Coordinates } from './parseCoordinatePair';
-
-/** Rounds to six decimals, which is about 10 cm. */
-export function formatCoordinate(degrees: number): string {
-  return String(Number(degrees.toFixed(6)));
-}
+import { formatDegrees } from '@/lib/format/coordinates';
+import type { Coordinates } from '@/lib/map/types';
 
 /** Returns the coordinates in the campground form, or null while they are blank or invalid. */
 export function useFormCoordinates(): Coordinates | null {
@@ -20,8 +16,8 @@ export function useFormCoordinates(): Coordinates | null {
 export function useSetFormCoordinates(): (coordinates: Coordinates) => void {
   const { setValue, trigger } = useFormContext<CampgroundFormValues>();
   return ({ lat, lon }) => {
-    setValue('lat', formatCoordinate(lat), { shouldDirty: true });
-    setValue('lon', formatCoordinate(lon), { shouldDirty: true });
+    setValue('lat', formatDegrees(lat), { shouldDirty: true });
+    setValue('lon', formatDegrees(lon), { shouldDirty: true });
     void trigger(['lat', 'lon']);
   };
 }

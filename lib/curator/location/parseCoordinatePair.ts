@@ -1,9 +1,5 @@
 import { parseDecimal } from '@/lib/curator/forms/fieldSchemas';
-
-export interface Coordinates {
-  lat: number;
-  lon: number;
-}
+import type { Coordinates } from '@/lib/map/types';
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 /** Captures degrees, minutes, seconds and hemisphere, as in `-91.9771`, `91.9771° W` or `91°58'37.6"W`. */

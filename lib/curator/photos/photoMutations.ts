@@ -3,7 +3,7 @@ import { getData } from '@/lib/api/client';
 import { useCuratorApi } from '@/lib/curator/api/useCuratorApi';
 import { useCuratorMutation } from '@/lib/curator/api/useCuratorMutation';
 import { showToast } from '@/lib/feedback/toast';
-import type { Photo } from './types';
+import type { Photo } from '@/lib/photos/types';
 import { useCachePhotos } from './useCachePhotos';
 
 const PHOTO_PATH = '/curator/campgrounds/{id}/photos/{photoId}';

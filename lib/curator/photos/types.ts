@@ -1,7 +1,3 @@
-import type { ApiSchemas } from '@/lib/api/types';
-
-export type Photo = ApiSchemas['Photo'];
-
 /** A photo from the library that the server does not have yet. */
 export interface PhotoUpload {
   /** Becomes the photo's id, so a retry after a lost response adds no second copy. */

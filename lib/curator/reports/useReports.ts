@@ -13,8 +13,8 @@ export function useReportPages(status: ReportStatus) {
   const api = useCuratorApi();
   return useInfiniteQuery({
     queryKey: [CURATOR_QUERY_KEY, 'reports', status],
-    queryFn: ({ pageParam, signal }) =>
-      getData(api.GET('/curator/reports', { params: { query: { status, offset: pageParam } }, signal })),
+    queryFn: ({ pageParam }) =>
+      getData(api.GET('/curator/reports', { params: { query: { status, offset: pageParam } } })),
     ...OFFSET_PAGING,
     // Open reports must not stand in for resolved ones.
     placeholderData: undefined,

@@ -14,9 +14,9 @@ export function useCuratorReviewPages(id: string) {
   const api = useCuratorApi();
   return useInfiniteQuery({
     queryKey: [CURATOR_QUERY_KEY, 'reviews', id],
-    queryFn({ pageParam: cursor, signal }) {
+    queryFn({ pageParam: cursor }) {
       const params = { path: { id }, query: { cursor, limit: PAGE_SIZE } };
-      return getData(api.GET('/campgrounds/{id}/reviews', { params, signal }));
+      return getData(api.GET('/campgrounds/{id}/reviews', { params }));
     },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,

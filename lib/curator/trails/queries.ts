@@ -2,8 +2,9 @@ import { skipToken, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack
 import { getData } from '@/lib/api/client';
 import { OFFSET_PAGING } from '@/lib/curator/api/paging';
 import { CURATOR_QUERY_KEY, useCuratorApi } from '@/lib/curator/api/useCuratorApi';
+import type { Coordinates } from '@/lib/map/types';
 import { fetchTrail } from './trailRequests';
-import type { Coordinates, CuratorTrail } from './types';
+import type { CuratorTrail } from './types';
 
 const getTrailQueryKey = (id: string | null) => [CURATOR_QUERY_KEY, 'trail', id];
 
@@ -12,8 +13,8 @@ export function useTrailPages(filter: { q: string; limit?: number } & Partial<Co
   const api = useCuratorApi();
   const query = useInfiniteQuery({
     queryKey: [CURATOR_QUERY_KEY, 'trails', filter],
-    queryFn: ({ pageParam, signal }) =>
-      getData(api.GET('/curator/trails', { params: { query: { ...filter, offset: pageParam } }, signal })),
+    queryFn: ({ pageParam }) =>
+      getData(api.GET('/curator/trails', { params: { query: { ...filter, offset: pageParam } } })),
     ...OFFSET_PAGING,
   });
   return { query, trails: query.data?.pages.flatMap((page) => page.trails) ?? [] };

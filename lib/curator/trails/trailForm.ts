@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { createTextSchema, nameSchema, phoneSchema, websiteSchema } from '@/lib/curator/forms/fieldSchemas';
 import { formatDistance } from '@/lib/format/distance';
 import { useUnits, type Units } from '@/lib/preferences/preferencesStore';
+import { SURFACES } from '@/lib/trails/surfaces';
 import { formatLengthInput, MAX_LENGTH_MILES, MIN_LENGTH_MILES, parseLengthMiles } from './trailLength';
 import type { TrailFields } from './types';
 
@@ -18,10 +19,7 @@ function createTrailSchema(units: Units) {
         (miles) => miles >= MIN_LENGTH_MILES && miles <= MAX_LENGTH_MILES,
         `Enter a length like 12.5, up to ${formatDistance(MAX_LENGTH_MILES, units)}.`,
       ),
-    surface: z
-      .string()
-      .nullable()
-      .pipe(z.enum(['paved', 'hard', 'mixed', 'unpaved'], 'Choose a surface.')),
+    surface: z.string().nullable().pipe(z.enum(SURFACES, 'Choose a surface.')),
     phone: phoneSchema,
     website: websiteSchema,
   });

@@ -5,8 +5,3 @@ export type TrailListItem = ApiSchemas['CuratorTrailListItem'];
 
 /** What the trail form edits. The route and the links are saved by requests of their own. */
 export type TrailFields = Pick<CuratorTrail, 'name' | 'description' | 'lengthMiles' | 'surface' | 'phone' | 'website'>;
-
-export interface Coordinates {
-  lat: number;
-  lon: number;
-}

@@ -31,14 +31,14 @@ export function useTrailEditor(initialTrail: CuratorTrail | null) {
     if (isFinished) goBack();
   }, [isFinished]);
 
-  function adoptTrail(latestTrail: CuratorTrail) {
+  function updateBaseTrail(latestTrail: CuratorTrail) {
     cacheTrail(latestTrail);
     setBaseTrail(latestTrail);
   }
 
   async function rebaseOnLatestTrail(message: string) {
     const latestTrail = await fetchTrail(api, id);
-    adoptTrail(latestTrail);
+    updateBaseTrail(latestTrail);
     rebaseForm(form, toTrailFormValues(latestTrail, units));
     setConflictMessage(message);
   }
@@ -52,7 +52,7 @@ export function useTrailEditor(initialTrail: CuratorTrail | null) {
     mutationFn: (fields: TrailFields) =>
       baseTrail ? updateTrail(api, baseTrail, fields) : createTrail(api, id, fields),
     onMutate: () => setConflictMessage(null),
-    onSuccess: adoptTrail,
+    onSuccess: updateBaseTrail,
     async onError(error) {
       if (hasErrorCode(error, 'stale_revision')) await rebaseOnLatestTrail(error.message).catch(showWriteError);
       else showSubmitError(error, form);

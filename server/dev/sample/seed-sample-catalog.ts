@@ -1,5 +1,5 @@
 import type { Pool } from 'pg';
-import { runCatalogWrite } from '../../src/catalog/versions.js';
+import { runCatalogWrite } from '../../src/catalog/version-queries.js';
 import { upsertNearbyPlaces } from '../../src/nearby/queries.js';
 import { buildCampgrounds } from './campgrounds.js';
 import { buildNearbyPlaces } from './nearby-places.js';

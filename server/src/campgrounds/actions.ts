@@ -1,5 +1,5 @@
 import type { Pool } from 'pg';
-import { deleteTombstone, runCatalogWrite, upsertTombstone } from '../catalog/versions.js';
+import { deleteTombstone, runCatalogWrite, upsertTombstone } from '../catalog/version-queries.js';
 import { HttpError } from '../http/errors.js';
 import { assertActionAllowed, getStateForRideAccess } from './lifecycle.js';
 import { deleteCampgroundRow, findCampground, updateCampgroundStatus } from './queries.js';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { Pool, PoolClient } from 'pg';
 import { assertCurrentRevision, hasSameFields, INITIAL_REVISION } from '../catalog/revisions.js';
-import { runCatalogWrite } from '../catalog/versions.js';
+import { runCatalogWrite } from '../catalog/version-queries.js';
 import { HttpError } from '../http/errors.js';
 import { assertTrailsExist } from '../trails/service.js';
 import { assertStaysPublishable, getStateForRideAccess } from './lifecycle.js';

@@ -1,6 +1,9 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { findRegion } from './regions.js';
 
+/** Two campgrounds this close may be one. */
+export const DUPLICATE_RADIUS_KM = 0.5;
+
 const DEFAULT_COUNTRY = 'US';
 const COUNTRIES_WITH_REGION_CODES = ['US', 'CA'];
 

@@ -2,7 +2,7 @@ import type { Pool, PoolClient } from 'pg';
 import { runInTransaction } from '../db/transaction.js';
 import { findChangedCampgrounds, findChangedTrails } from './queries.js';
 import type { Catalog, Tier } from './schemas.js';
-import { findCatalogVersion, findRemovedIds, isRecordedVersion } from './versions.js';
+import { findCatalogVersion, findRemovedIds, isRecordedVersion } from './version-queries.js';
 
 const NO_CHANGES = { isSnapshot: false, campgrounds: [], trails: [], removedCampgroundIds: [], removedTrailIds: [] };
 
@@ -12,7 +12,7 @@ const snapshotCachesByPool = new WeakMap<Pool, SnapshotCache>();
 
 /** Reads the changes after version `since`, or a snapshot when `since` is null. */
 function readCatalog(pool: Pool, tier: Tier, since: number | null): Promise<Catalog> {
-  const read = async (client: PoolClient) => ({
+  const readChanges = async (client: PoolClient) => ({
     version: await findCatalogVersion(client),
     tier,
     isSnapshot: since === null,
@@ -21,7 +21,7 @@ function readCatalog(pool: Pool, tier: Tier, since: number | null): Promise<Cata
     removedCampgroundIds: since === null ? [] : await findRemovedIds(client, 'campground', since),
     removedTrailIds: since === null ? [] : await findRemovedIds(client, 'trail', since),
   });
-  return runInTransaction(pool, read, 'snapshot');
+  return runInTransaction(pool, readChanges, 'snapshot');
 }
 
 /** Reads each tier's snapshot once per version. The promise is cached, so that concurrent requests share one read. */

@@ -1,12 +1,11 @@
 import { coordinatesQuerySchema } from '../http/field-schemas.js';
+import { DUPLICATE_RADIUS_KM } from '../campgrounds/location.js';
 import { defineRoute } from '../http/route.js';
 import { searchQuerySchema } from '../search/schemas.js';
-import { findNearestTowns } from './nearest-towns.js';
+import { findNearestTowns } from './town-queries.js';
 import { findNearbyCampgrounds } from './queries.js';
 import { geocodeResponseSchema, locationLookupSchema } from './schemas.js';
 import { geocodeText } from './service.js';
-
-const DUPLICATE_RADIUS_KM = 0.5;
 
 export const geocodeRoutes = [
   defineRoute(

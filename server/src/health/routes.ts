@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { HttpError } from '../http/errors.js';
 import { defineRoute } from '../http/route.js';
-import { findCatalogVersion } from '../catalog/versions.js';
+import { findCatalogVersion } from '../catalog/version-queries.js';
 
 export const healthRoutes = [
   defineRoute(

@@ -1,6 +1,6 @@
 import { resolveLocation } from '../campgrounds/location.js';
 import type { Queryable } from '../db/pool.js';
-import { findNearestTowns } from '../geocode/nearest-towns.js';
+import { findNearestTowns } from '../geocode/town-queries.js';
 import type { NearestTown } from '../geocode/schemas.js';
 import type { ParsedCampground } from './parse-row.js';
 

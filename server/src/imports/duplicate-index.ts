@@ -1,8 +1,8 @@
 import { distance } from '@turf/distance';
+import { DUPLICATE_RADIUS_KM } from '../campgrounds/location.js';
 import { createNameKey } from './name-key.js';
 
-const DUPLICATE_RADIUS_METERS = 500;
-/** Wider than DUPLICATE_RADIUS_METERS, so a duplicate lies in the same latitude band or an adjacent one. */
+/** Wider than DUPLICATE_RADIUS_KM, so a duplicate lies in the same latitude band or an adjacent one. */
 const BAND_DEGREES = 0.005;
 
 export interface NamedPoint {
@@ -11,7 +11,7 @@ export interface NamedPoint {
   lon: number;
 }
 
-/** Finds campgrounds that have the same name and lie within DUPLICATE_RADIUS_METERS of each other. */
+/** Finds campgrounds that have the same name and lie within DUPLICATE_RADIUS_KM of each other. */
 export class DuplicateIndex<Entry extends NamedPoint> {
   private readonly entriesByKey = new Map<string, Entry[]>();
 
@@ -24,9 +24,7 @@ export class DuplicateIndex<Entry extends NamedPoint> {
     const nameKey = createNameKey(point.name);
     return [0, -1, 1]
       .flatMap((offset) => this.entriesByKey.get(`${getBand(point) + offset} ${nameKey}`) ?? [])
-      .find(
-        ({ lat, lon }) => distance([lon, lat], [point.lon, point.lat], { units: 'meters' }) <= DUPLICATE_RADIUS_METERS,
-      );
+      .find(({ lat, lon }) => distance([lon, lat], [point.lon, point.lat]) <= DUPLICATE_RADIUS_KM);
   }
 }
 

@@ -1,5 +1,5 @@
 import type { Pool } from 'pg';
-import { runCatalogWrite } from '../catalog/versions.js';
+import { runCatalogWrite } from '../catalog/version-queries.js';
 import { createNotFoundError } from '../http/errors.js';
 import type { UploadedFile } from '../http/upload.js';
 import { normalizeText } from '../input-files/parse-values.js';

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Pool } from 'pg';
 import { updateCampgroundVersion } from '../campgrounds/queries.js';
 import { assertCampgroundVisible } from '../campgrounds/reading.js';
-import { runCatalogWrite } from '../catalog/versions.js';
+import { runCatalogWrite } from '../catalog/version-queries.js';
 import { createNotFoundError, createValidationError, HttpError } from '../http/errors.js';
 import { createPhotoImages } from './images.js';
 import {

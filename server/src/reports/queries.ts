@@ -2,6 +2,12 @@ import { queryRow, type Queryable } from '../db/pool.js';
 import { REVIEW_COLUMNS } from '../reviews/queries.js';
 import type { Report, ReportInput, ReportListQuery } from './schemas.js';
 
+/** Keeps the campground and the review from being deleted until the transaction ends. */
+export async function lockReportSubjects(db: Queryable, { campgroundId, reviewId }: ReportInput): Promise<void> {
+  await db.query('SELECT FROM campgrounds WHERE id = $1 FOR KEY SHARE', [campgroundId]);
+  await db.query('SELECT FROM reviews WHERE id = $1 FOR KEY SHARE', [reviewId]);
+}
+
 /** Does nothing when a report with this id exists. */
 export async function insertReport(db: Queryable, report: ReportInput): Promise<void> {
   await db.query(

@@ -1,15 +1,15 @@
 import type { Pool } from 'pg';
 import { assertCampgroundVisible } from '../campgrounds/reading.js';
-import { runCatalogWrite } from '../catalog/versions.js';
+import { runInTransaction } from '../db/transaction.js';
 import { createNotFoundError } from '../http/errors.js';
 import { createPageInfo } from '../http/paging.js';
 import { findReview } from '../reviews/queries.js';
-import { countReportsByStatus, findReportPage, insertReport } from './queries.js';
+import { countReportsByStatus, findReportPage, insertReport, lockReportSubjects } from './queries.js';
 import type { ReportInput, ReportListQuery } from './schemas.js';
 
 export function createReport(pool: Pool, report: ReportInput): Promise<void> {
-  // The catalog lock keeps the campground and the review from being deleted between the check and the insert.
-  return runCatalogWrite(pool, async (client) => {
+  return runInTransaction(pool, async (client) => {
+    await lockReportSubjects(client, report);
     await assertCampgroundVisible(client, report.campgroundId, 'traveller');
     if (report.reviewId && (await findReview(client, report.reviewId))?.campgroundId !== report.campgroundId) {
       throw createNotFoundError('review');

@@ -3,7 +3,7 @@ import type { Pool, PoolClient } from 'pg';
 import { updateCampgroundVersion } from '../campgrounds/queries.js';
 import { assertCampgroundVisible } from '../campgrounds/reading.js';
 import { hasSameFields } from '../catalog/revisions.js';
-import { runCatalogWrite } from '../catalog/versions.js';
+import { runCatalogWrite } from '../catalog/version-queries.js';
 import { createValidationError, HttpError } from '../http/errors.js';
 import {
   blockReviewer,

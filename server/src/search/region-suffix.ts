@@ -27,12 +27,12 @@ type RegionTest = (region: (typeof regions)[number], typed: string) => boolean;
 
 const isSpelledExactly: RegionTest = ({ spellings }, typed) => spellings.has(typed);
 
-const isSpelledRoughly: RegionTest = ({ compactName }, typed) =>
+const isFuzzyMatch: RegionTest = ({ compactName }, typed) =>
   compactName.startsWith(typed) || (typed.length >= MIN_LENGTH_FOR_TYPO && countTypos(typed, compactName) === 1);
 
 /** Finds the longest run of final `words` that can name a state or province. At least one word must precede it. */
 export function findRegionSuffix(words: string[]): RegionSuffix | undefined {
-  for (const isMatch of [isSpelledExactly, isSpelledRoughly]) {
+  for (const isMatch of [isSpelledExactly, isFuzzyMatch]) {
     for (let wordCount = Math.min(MAX_SUFFIX_WORD_COUNT, words.length - 1); wordCount > 0; wordCount--) {
       const typed = words.slice(-wordCount).join('');
       const regionCodes = regions.filter((region) => isMatch(region, typed)).map(({ code }) => code);

@@ -7,7 +7,7 @@ const COSTS = {
   exactRegion: 0.1,
   town: 0.2,
   reordered: 0.1,
-  roughRegion: 1,
+  fuzzyRegion: 1,
   absentGenericWord: 1,
   notAtStart: 2,
   townOnly: 4,
@@ -74,7 +74,7 @@ function scoreMatch({ words, regionSuffix }: ParsedQuery, candidate: Searchable)
   if (!regionSuffix?.regionCodes.some((code) => candidate.regions.includes(code))) return nameScore;
   const leadingScore = scoreWords(words.slice(0, -regionSuffix.wordCount), candidate);
   if (!leadingScore) return nameScore;
-  const cost = leadingScore.cost + (regionSuffix.isExact ? COSTS.exactRegion : COSTS.roughRegion);
+  const cost = leadingScore.cost + (regionSuffix.isExact ? COSTS.exactRegion : COSTS.fuzzyRegion);
   return nameScore && nameScore.cost <= cost ? nameScore : { ...leadingScore, cost };
 }
 

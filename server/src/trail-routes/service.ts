@@ -1,5 +1,5 @@
 import type { Pool } from 'pg';
-import { runCatalogWrite } from '../catalog/versions.js';
+import { runCatalogWrite } from '../catalog/version-queries.js';
 import type { CuratorTrail } from '../trails/schemas.js';
 import { getCuratorTrail } from '../trails/service.js';
 import { updateRoutePolylines } from './queries.js';

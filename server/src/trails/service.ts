@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Pool, PoolClient } from 'pg';
 import { assertCurrentRevision, hasSameFields, INITIAL_REVISION } from '../catalog/revisions.js';
-import { deleteTombstone, runCatalogWrite, upsertTombstone } from '../catalog/versions.js';
+import { deleteTombstone, runCatalogWrite, upsertTombstone } from '../catalog/version-queries.js';
 import type { Queryable } from '../db/pool.js';
 import { createNotFoundError, createValidationError, HttpError } from '../http/errors.js';
 import {

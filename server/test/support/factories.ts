@@ -1,5 +1,5 @@
 import { updateCampgroundVersion } from '../../src/campgrounds/queries.js';
-import { runCatalogWrite } from '../../src/catalog/versions.js';
+import { runCatalogWrite } from '../../src/catalog/version-queries.js';
 
 const convertToSnakeCase = (name) => name.replaceAll(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 

@@ -1,17 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
-import { FormFooter } from '@/components/reviews/FormFooter';
 import { ReviewFields } from '@/components/reviews/ReviewFields';
+import { FormFooter } from '@/components/ui/FormFooter';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Text } from '@/components/ui/Text';
+import { getSubmitErrorMessage } from '@/lib/api/getSubmitErrorMessage';
 import { hasErrorCode } from '@/lib/curator/api/hasErrorCode';
 import { useCuratorCampground } from '@/lib/curator/campgrounds/queries';
 import { useAddCuratorReview } from '@/lib/curator/reviews/queries';
-import { getSubmitErrorMessage } from '@/lib/reviews/getSubmitErrorMessage';
 import { reviewFormSchema } from '@/lib/reviews/reviewForm';
 import { useReviewerStore } from '@/lib/reviews/reviewerStore';
 

@@ -1,5 +1,5 @@
 import NativeFormData from 'react-native/Libraries/Network/FormData';
-import { deviceUploader } from '@/lib/curator/uploads/deviceUploader';
+import { deviceUploader } from '@/lib/services/deviceUploader';
 
 it('hands React Native a file part with its URI, type and a name that survives encoding', () => {
   const xhr = { upload: {}, open: jest.fn(), setRequestHeader: jest.fn(), send: jest.fn() };

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { UnsavedChangesGuard } from '@/components/navigation/UnsavedChangesGuard';
-import { ActionBar } from '@/components/ui/ActionBar';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { goBack } from '@/lib/navigation/goBack';
+import { ActionBar } from './ActionBar';
+import { Button } from './Button';
+import { Notice } from './Notice';
 
 interface FormFooterProps {
   submitLabel: string;

@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/lib/theme/tokens';
+import { Text } from './Text';
+import { TextField } from './TextField';
 
 type CountedTextFieldProps = ComponentProps<typeof TextField> & { value: string; characterLimit: number };
 

@@ -1,5 +1,5 @@
-import { sendMultipart } from './sendMultipart';
-import type { Uploader } from './types';
+import { sendMultipart } from '@/lib/curator/uploads/sendMultipart';
+import type { Uploader } from '@/lib/curator/uploads/types';
 
 export const deviceUploader: Uploader = {
   upload(request) {

@@ -1,5 +1,5 @@
 import type { FieldErrors } from 'react-hook-form';
-import { ApiError, getErrorMessage } from '@/lib/api/ApiError';
+import { ApiError, getErrorMessage } from './ApiError';
 
 /** Returns the message to show beside a submit button, where the keyboard may hide the invalid field. */
 export function getSubmitErrorMessage(requestError: unknown, formErrors: FieldErrors): string | undefined {
