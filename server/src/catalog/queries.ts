@@ -45,26 +45,31 @@ export const TRAIL_SUMMARY_COLUMNS = `
 
 export const TRAIL_DETAIL_COLUMNS = 'description, phone, website';
 
+/** The subquery hides the ids from the planner, so that a named statement reuses one plan. */
+const HAS_LISTED_ID = 'id = ANY((SELECT $1::uuid[])::uuid[])';
+
 export function addRegionName<Row extends { region: string; country: string }>(row: Row): Row & { regionName: string } {
   return { ...row, regionName: getRegionName(row.region, row.country) };
 }
 
 /** Returns the published campgrounds among `ids`, in the order of `ids`, with summary fields only. */
 export async function findCampgroundSummaries(db: Queryable, ids: string[]): Promise<Campground[]> {
-  const { rows } = await db.query<Omit<Campground, 'regionName'>>(
-    `SELECT ${CAMPGROUND_SUMMARY_COLUMNS} FROM campgrounds AS campground ${RATINGS_JOIN}
-     WHERE id = ANY($1) AND state = 'published' ORDER BY array_position($1, id)`,
-    [ids],
-  );
+  const { rows } = await db.query<Omit<Campground, 'regionName'>>({
+    name: 'findCampgroundSummaries',
+    text: `SELECT ${CAMPGROUND_SUMMARY_COLUMNS} FROM campgrounds AS campground ${RATINGS_JOIN}
+     WHERE ${HAS_LISTED_ID} AND state = 'published' ORDER BY array_position($1, id)`,
+    values: [ids],
+  });
   return rows.map(addRegionName);
 }
 
 /** Returns the trails among `ids`, in the order of `ids`, with summary fields only. */
 export async function findTrailSummaries(db: Queryable, ids: string[]): Promise<Trail[]> {
-  const { rows } = await db.query<Trail>(
-    `SELECT ${TRAIL_SUMMARY_COLUMNS} FROM trails AS trail WHERE id = ANY($1) ORDER BY array_position($1, id)`,
-    [ids],
-  );
+  const { rows } = await db.query<Trail>({
+    name: 'findTrailSummaries',
+    text: `SELECT ${TRAIL_SUMMARY_COLUMNS} FROM trails AS trail WHERE ${HAS_LISTED_ID} ORDER BY array_position($1, id)`,
+    values: [ids],
+  });
   return rows;
 }
 

@@ -13,7 +13,7 @@ export async function findNearbyPlaces(
   const { south, north, west, east } = calculateBoundingBox(lat, lon, radiusKm);
   const { rows } = await db.query<NearbyPlace>({
     // A named statement is prepared once per connection; planning costs as much as a typical execution.
-    name: 'find-nearby-places',
+    name: 'findNearbyPlaces',
     text: `SELECT name, category, lat, lon, rating, round(distance_km * 1000) / 1000 AS "distanceKm"
            FROM nearby_places, calculate_distance_km($2, $3, lat, lon) AS distance_km
            WHERE category = $1 AND lat BETWEEN $4 AND $5 AND lon BETWEEN $6 AND $7 AND distance_km <= $8
