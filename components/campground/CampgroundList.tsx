@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
@@ -21,19 +21,33 @@ import { CampgroundCard } from './CampgroundCard';
 
 /** The filtered campgrounds, nearest to the map center first, or alphabetical when location is denied. */
 export function CampgroundList() {
-  const entries = useFilteredEntries();
+  const currentEntries = useFilteredEntries();
+  // Deferred, so that this list never delays the map, which changes the same state.
+  const entries = useDeferredValue(currentEntries);
   const filters = useFilterStore();
-  const { center } = useSettledCamera();
+  const center = useDeferredValue(useSettledCamera().center);
   const origin = useLocationPermissionStore((state) => state.isDenied) ? null : center;
   const sortedEntries = useMemo(
     () => (origin ? sortByDistance(entries, origin) : sortByName(entries)),
     [entries, origin],
   );
-  const message = useBrowseMessage(entries.length);
+  const message = useBrowseMessage(currentEntries.length);
   const refresh = useCatalogRefresh();
 
   const listRef = useRef<FlashListRef<CatalogEntry>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [origin, filters]);
+
+  const renderCard = useCallback(
+    ({ item }: { item: CatalogEntry }) => (
+      <View style={styles.item}>
+        <CampgroundCard
+          entry={item}
+          milesFromCenter={origin ? calculateDistanceMiles(origin, toLngLat(item.campground)) : undefined}
+        />
+      </View>
+    ),
+    [origin],
+  );
 
   if (message) {
     return (
@@ -61,14 +75,7 @@ export function CampgroundList() {
           </Text>
         </Row>
       }
-      renderItem={({ item }) => (
-        <View style={styles.item}>
-          <CampgroundCard
-            entry={item}
-            milesFromCenter={origin ? calculateDistanceMiles(origin, toLngLat(item.campground)) : undefined}
-          />
-        </View>
-      )}
+      renderItem={renderCard}
       {...refresh}
     />
   );

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { BookmarkButton } from '@/components/bookmarks/BookmarkButton';
 import { ContactSection } from '@/components/contact/ContactSection';
 import { CampgroundActions } from '@/components/directions/CampgroundActions';
@@ -21,6 +22,8 @@ import { RideSection } from './RideSection';
 export function CampgroundDetail({ entry, isListed }: { entry: CatalogEntry; isListed: boolean }) {
   const units = useUnits();
   const { campground } = entry;
+  // The first frame holds only what fits on screen.
+  const isFirstFrame = useDeferredValue(false, true);
 
   return (
     <HeaderImageLayout
@@ -43,16 +46,20 @@ export function CampgroundDetail({ entry, isListed }: { entry: CatalogEntry; isL
     >
       <CampgroundOverview entry={entry} isListed={isListed} />
       <RideSection entry={entry} />
-      <HookupSection campground={campground} />
-      {isListed && (
-        <PremiumContent lockedItems={listLockedCampgroundItems(campground)}>
-          <HoursSection campground={campground} />
-          <ContactSection owner={campground} trails={entry.directTrails} />
-          <ReviewsSection campground={campground} />
-        </PremiumContent>
+      {!isFirstFrame && (
+        <>
+          <HookupSection campground={campground} />
+          {isListed && (
+            <PremiumContent lockedItems={listLockedCampgroundItems(campground)}>
+              <HoursSection campground={campground} />
+              <ContactSection owner={campground} trails={entry.directTrails} />
+              <ReviewsSection campground={campground} />
+            </PremiumContent>
+          )}
+          <LocationSection campground={campground} />
+          {isListed && <ReportProblemButton campground={campground} />}
+        </>
       )}
-      <LocationSection campground={campground} />
-      {isListed && <ReportProblemButton campground={campground} />}
     </HeaderImageLayout>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fitCamera } from '@/lib/map/camera';
 import type { Bounds, MapSource } from '@/lib/map/types';
@@ -17,7 +17,9 @@ const PADDING = { top: 32, right: 32, bottom: 32, left: 32 };
 
 /** A map that fills its parent and frames `bounds`. */
 export function FittedMap({ bounds, maxZoom, ...props }: FittedMapProps & { isInteractive: boolean }) {
-  const [size, handleLayout] = useLayoutSize();
+  const [layoutSize, handleLayout] = useLayoutSize();
+  // A map is slow to create, so the screen around it appears first.
+  const size = useDeferredValue(layoutSize);
   const [west, south, east, north] = bounds;
   const camera = useMemo(
     () => size && fitCamera([west, south, east, north], size, PADDING, maxZoom),

@@ -1,5 +1,5 @@
 import { Camera, Images, Map, type CameraRef } from '@maplibre/maplibre-react-native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { MAX_ZOOM, MIN_ZOOM } from '@/lib/map/camera';
 import { MARKER_IMAGES } from '@/lib/map/markerImages';
 import type { MapViewProps } from '@/lib/map/types';
@@ -9,6 +9,8 @@ import { NativeMapSource } from './NativeMapSource';
 export function NativeMapView(props: MapViewProps) {
   const { label, mapStyle, sources, camera, cameraDurationMs, isInteractive, onCameraChange, onPress } = props;
   const cameraRef = useRef<CameraRef>(null);
+  // Given an object, `Map` serializes it on every render.
+  const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
   const [initialCamera] = useState(camera);
   // Camera methods throw until the native view exists.
   const [isLoaded, setIsLoaded] = useState(false);
@@ -20,7 +22,7 @@ export function NativeMapView(props: MapViewProps) {
   return (
     <Map
       accessibilityLabel={label}
-      mapStyle={mapStyle}
+      mapStyle={styleJson}
       // A surface view ignores rounded corners and screen transitions.
       androidView="texture"
       attribution={false}

@@ -101,9 +101,7 @@ export function BrowserMapView(props: MapViewProps) {
   }, [mapStyle, sources]);
 
   useEffect(() => {
-    // A hidden map has no size, so an animation would aim at the wrong point.
-    const isHidden = containerRef.current?.offsetParent === null;
-    mapRef.current?.easeTo({ ...camera, duration: isHidden ? 0 : cameraDurationMs });
+    mapRef.current?.easeTo({ ...camera, duration: cameraDurationMs });
   }, [camera, cameraDurationMs]);
 
   return <div ref={containerRef} style={{ position: 'absolute', inset: 0, overflow: 'hidden' }} />;

@@ -7,6 +7,7 @@ export function applyPhoneStyles(): void {
   style.textContent = `
     * { scrollbar-width: none; }
     input, textarea { outline: none; }
+    ${COVERED_SCREEN_RULE}
     ${hasInsets ? SAFE_AREA_RULE : ''}
   `;
   document.head.append(style);
@@ -14,3 +15,7 @@ export function applyPhoneStyles(): void {
 
 // react-native-safe-area-context measures the padding of a hidden element that uses env(safe-area-inset-*).
 const SAFE_AREA_RULE = '[style*="safe-area-inset"] { padding-top: 47px !important; padding-bottom: 34px !important; }';
+
+// A phone keeps the layout of a covered screen. Without one, a virtualized list measures empty rows and renders them all.
+const COVERED_SCREEN_RULE =
+  '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }';

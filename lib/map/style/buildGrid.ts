@@ -20,16 +20,14 @@ function buildLines(stepDegrees: number): Position[][] {
   return [...meridians, ...parallels];
 }
 
-export function buildGridData(): FeatureCollection {
-  return {
-    type: 'FeatureCollection',
-    features: GRID_LEVELS.map(({ stepDegrees }) => ({
-      type: 'Feature',
-      properties: { stepDegrees },
-      geometry: { type: 'MultiLineString', coordinates: buildLines(stepDegrees) },
-    })),
-  };
-}
+export const GRID_DATA: FeatureCollection = {
+  type: 'FeatureCollection',
+  features: GRID_LEVELS.map(({ stepDegrees }) => ({
+    type: 'Feature',
+    properties: { stepDegrees },
+    geometry: { type: 'MultiLineString', coordinates: buildLines(stepDegrees) },
+  })),
+};
 
 export function buildGridLayers(color: string): LayerSpecification[] {
   return GRID_LEVELS.map(({ stepDegrees, ...zoomRange }) => ({

@@ -2,7 +2,7 @@ import type { StyleSpecification } from '@maplibre/maplibre-react-native';
 import { MAP_COLORS } from '@/lib/map/mapColors';
 import type { ColorScheme } from '@/lib/theme/colors';
 import { buildGeometryLayers } from './buildGeometryLayers';
-import { buildGridData, buildGridLayers } from './buildGrid';
+import { buildGridLayers, GRID_DATA } from './buildGrid';
 import { buildLabelLayers } from './buildLabelLayers';
 
 export const MAP_ATTRIBUTION = '© OpenStreetMap contributors, Natural Earth, GeoNames';
@@ -15,7 +15,7 @@ export function buildMapStyle(scheme: ColorScheme, apiBaseUrl: string): StyleSpe
     name: `Rackless ${scheme}`,
     glyphs: `${apiBaseUrl}/map/glyphs/{fontstack}/{range}.pbf`,
     sources: {
-      grid: { type: 'geojson', data: buildGridData() },
+      grid: { type: 'geojson', data: GRID_DATA },
       basemap: { type: 'vector', url: `${apiBaseUrl}/map/basemap.json` },
       relief: { type: 'raster', url: `${apiBaseUrl}/map/relief.json`, tileSize: 512 },
     },
