@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
   },
   body: { alignItems: 'center', columnGap: SPACING.md, flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
-  message: { flexBasis: '55%', flexGrow: 1, paddingVertical: 10 },
+  message: { flexBasis: '68%', flexGrow: 1, paddingVertical: 10 },
 });

@@ -6,6 +6,7 @@ export function applyPhoneStyles(): void {
   const style = document.createElement('style');
   style.textContent = `
     * { scrollbar-width: none; }
+    body, #root { overflow: clip; }
     input, textarea { outline: none; }
     ${COVERED_SCREEN_RULE}
     ${hasInsets ? SAFE_AREA_RULE : ''}

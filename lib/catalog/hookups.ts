@@ -29,7 +29,7 @@ export const HOOKUPS = {
     shortLabel: 'Partial',
     label: 'Partial hookups',
     summary: 'Power or water',
-    explanation: 'Power, water or both at the site, but no sewer. Plan on a dump station.',
+    explanation: 'Some sites have both, but none has sewer, so plan on a dump station.',
     icon: 'flash',
     tone: 'info',
   },

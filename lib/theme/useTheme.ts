@@ -1,11 +1,12 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePreferencesStore } from '@/lib/preferences/preferencesStore';
 import { COLORS, type ColorScheme, type Colors } from './colors';
+import { useSystemSchemeStore } from './systemScheme';
 
 /** Returns the color scheme in effect: the user's override, or else the system setting. */
 export function useTheme(): { scheme: ColorScheme; colors: Colors } {
   const preference = usePreferencesStore((state) => state.theme);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemScheme = useSystemSchemeStore((state) => (state.isDark ? 'dark' : 'light'));
   const scheme = preference === 'system' ? systemScheme : preference;
   return { scheme, colors: COLORS[scheme] };
 }

@@ -49,3 +49,13 @@ test('frames the preview as a phone with sample data in a wide window', async ({
   await expect(page.getByText(/sample data/)).toBeVisible();
   await expect(page.frameLocator('iframe').getByText(/in view$/)).toBeVisible();
 });
+
+test('follows a change of the system color scheme', async ({ page, openApp }) => {
+  await openApp();
+  const tabBar = page.getByRole('tablist');
+  await expect(tabBar).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  await expect(tabBar).toHaveCSS('background-color', 'rgb(23, 27, 24)');
+});

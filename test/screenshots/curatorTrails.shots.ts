@@ -47,7 +47,7 @@ test('trail list, editor and links', async ({ page, openApp, apiUrl }) => {
   await page.getByRole('button', { name: 'Back' }).last().click();
 
   const [trail] = (await callApi('GET', '/curator/trails?q=elroy')).trails;
-  await callApi('PUT', `/curator/trails/${trail.id}`, { ...trail, phone: '608-463-7109' });
+  await callApi('PUT', `/curator/trails/${trail.id}`, { ...trail, phone: '608-555-0171' });
   await page.getByLabel('Name', { exact: true }).fill('Elroy-Sparta Trail');
   await clickButton(page, 'Save trail');
   await expect(page.getByText(/was changed after/)).toBeVisible();

@@ -12,7 +12,7 @@ import { buildFeatureCollection, buildPointFeature, MARKER_IMAGE_SIZE } from './
 export type MapPin = Pick<Campground, 'id' | 'name' | 'lat' | 'lon' | 'hookup'>;
 
 // Clustering continues to the closest zoom, so campgrounds at one coordinate never hide each other.
-const CLUSTERING = { cluster: true, clusterRadius: 42, clusterMaxZoom: MAX_ZOOM } as const;
+const CLUSTERING = { cluster: true, clusterRadius: 48, clusterMaxZoom: MAX_ZOOM } as const;
 const NAME_MIN_ZOOM = 9;
 
 function buildPinData(pins: MapPin[]): FeatureCollection {
