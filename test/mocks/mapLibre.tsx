@@ -8,7 +8,8 @@ export const sourceMethods = { getClusterExpansionZoom: jest.fn(), getClusterLea
 export function Map(props) {
   const finishLoading = useEffectEvent(() => props.onDidFinishLoadingStyle?.());
   useEffect(() => finishLoading(), []);
-  return <View testID="map" {...props} />;
+  // The native view parses the style JSON.
+  return <View testID="map" {...props} mapStyle={JSON.parse(props.mapStyle)} />;
 }
 
 export function Camera({ ref, ...props }) {
