@@ -1,6 +1,8 @@
 import { expect, findCampground, test } from './support/fixtures';
 
-const getViewerPhoto = (page, photoNumber) => page.getByRole('img', { name: new RegExp(`^Photo ${photoNumber} of`) });
+// The thumbnail stays in the DOM for a moment after the full size has replaced it.
+const getViewerPhoto = (page, photoNumber) =>
+  page.getByRole('img', { name: new RegExp(`^Photo ${photoNumber} of`) }).last();
 const getWidth = async (locator) => (await locator.boundingBox()).width;
 
 async function openViewer(page, openApp, apiUrl) {
@@ -32,7 +34,9 @@ test('acceptance check 5: a yearly purchase unlocks photos and reviews', async (
   await page.getByRole('button', { name: /^Subscribe/ }).click();
 
   await expect(page.getByRole('button', { name: /^See all \d+ reviews/ })).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Photo 1 of/ }).locator('img')).toHaveJSProperty('complete', true);
+  const headerPhoto = page.getByRole('button', { name: /^Photo 1 of/ });
+  await headerPhoto.scrollIntoViewIfNeeded();
+  await expect(headerPhoto.locator('img').last()).toHaveJSProperty('complete', true);
   await expect(page.getByRole('button', { name: /locked/ })).toHaveCount(0);
 });
 
