@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Express } from 'express';
+import { createHttpServer } from './create-http-server.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
@@ -14,7 +15,7 @@ export async function listenUntilSignal(
   address: { host: string; port: number },
   releaseResources: () => Promise<unknown>,
 ): Promise<number> {
-  const server: Server = app.listen(address);
+  const server: Server = createHttpServer(app).listen(address);
   await once(server, 'listening');
 
   const shutDown = () => {
